@@ -1,0 +1,89 @@
+import expo from 'eslint-config-expo/flat.js'
+import globals from 'globals'
+
+const CORE = ['catalogue', 'habitability', 'globe']
+const NETWORK_MODULE = 'catalogue/request.js'
+const APP_CODE = ['App.js', `{screens,components,state,localization,utils,${CORE}}/**/*.js`]
+
+const ONE_REQUEST = `Only ${NETWORK_MODULE} may touch the network.`
+const NOT_IN_HERMES = 'Hermes, the JavaScript engine on phones, lacks this.'
+const SLOW_ON_ANDROID = 'This is very slow on Android.'
+
+const NETWORK_GLOBALS = [
+  'fetch',
+  'XMLHttpRequest',
+  'WebSocket',
+  'EventSource',
+  'navigator',
+  'Image',
+  'Worker',
+  'window',
+  'document',
+  'self',
+  'global',
+  'globalThis',
+]
+
+const networkImports = [
+  { group: ['axios', 'axios/*', 'expo/fetch', 'expo-file-system*'], message: ONE_REQUEST },
+  { group: ['expo-asset', 'react-native/Libraries/*'], message: ONE_REQUEST },
+  { group: ['react-native'], importNames: ['Linking', 'Networking'], message: ONE_REQUEST },
+]
+const wholeLibraries = [
+  { regex: '^(lodash|expo-three|@expo/vector-icons)$', message: 'Import only the part in use.' },
+]
+const layers = (...names) => ({
+  regex: `^\\.\\.?/(\\.\\./)*(${names.join('|')})/`,
+  message: 'Imports run one way: screens, components, state, the core, utils.',
+})
+const noReact = { group: ['react', 'react-*'], message: 'The core runs in plain Node.' }
+const noStorage = { group: ['@react-native-async-storage/*'], message: 'Go through state/.' }
+
+const forbid = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [...wholeLibraries, ...patterns] }] },
+})
+const coreLimits = [layers('screens', 'components', 'state'), noReact, noStorage]
+
+export default [
+  { ignores: ['dist', 'build', '.expo', 'ios', 'android', 'test-results'] },
+  ...expo,
+  { languageOptions: { ecmaVersion: 'latest' } },
+  {
+    files: ['*.config.*', '{scripts,tests,plugins}/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  {
+    files: APP_CODE,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NETWORK_GLOBALS.map((name) => ({ name, message: ONE_REQUEST })),
+        { name: 'FinalizationRegistry', message: NOT_IN_HERMES },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: NOT_IN_HERMES },
+        { object: 'Object', property: 'groupBy', message: NOT_IN_HERMES },
+        { object: 'Intl', property: 'PluralRules', message: NOT_IN_HERMES },
+        { property: 'localeCompare', message: SLOW_ON_ANDROID },
+        { property: 'toLocaleString', message: SLOW_ON_ANDROID },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Property[key.name="uri"]', message: ONE_REQUEST },
+        { selector: 'ImportExpression', message: ONE_REQUEST },
+        {
+          selector: 'CallExpression[callee.name="require"][arguments.0.value=/^[^.]/]',
+          message: 'Import packages, so that the import rules can see them.',
+        },
+      ],
+    },
+  },
+  forbid(APP_CODE, ...networkImports, noStorage),
+  forbid(['components/**'], ...networkImports, noStorage, layers('screens')),
+  forbid(['state/**'], ...networkImports, layers('screens', 'components')),
+  forbid([`{${CORE}}/**/*.js`], ...networkImports, ...coreLimits),
+  forbid(['utils/**'], ...networkImports, ...coreLimits, layers(...CORE)),
+  forbid([NETWORK_MODULE], ...coreLimits),
+]

@@ -1,0 +1,26 @@
+const UNTRANSPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'nativewind',
+  'three',
+  'axios',
+  'standard-navigation',
+]
+
+export default {
+  preset: 'jest-expo',
+  setupFiles: ['./tests/support/nativeModules.js'],
+  testMatch: ['<rootDir>/tests/**/*.test.js'],
+  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
+  moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/noStyles.js' },
+  testTimeout: 60_000,
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+}

@@ -1,0 +1,1 @@
+// Stands in for the Tailwind sheet, which only Metro can compile.
