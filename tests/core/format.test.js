@@ -1,0 +1,30 @@
+import * as fc from 'fast-check'
+
+import { formatLightYears, formatSignificant, groupDigits } from '../../utils/format.js'
+import { holds } from '../support/property.js'
+
+test.each([
+  [40.5412, '40.5'],
+  [4, '4.0'],
+  [99.94, '99.9'],
+  [99.96, '100'],
+  [1193.6, '1,194'],
+])('%d light-years read as %s', (value, text) => {
+  expect(formatLightYears(value)).toBe(text)
+})
+
+test.each([
+  [0.08207704, '0.0821'],
+  [2566.4, '2,566'],
+  [999.7, '1,000'],
+  [402123456, '402,000,000'],
+  [-0.255, '−0.255'],
+  [0.00006293, '0.0000629'],
+  [0, '0'],
+])('%d reads as %s', (value, text) => {
+  expect(formatSignificant(value)).toBe(text)
+})
+
+test('digits are grouped as in English', () => {
+  holds(fc.property(fc.integer(), (n) => groupDigits(n) === n.toLocaleString('en-US')))
+})

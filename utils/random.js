@@ -1,0 +1,21 @@
+/** A 32-bit hash of a text (FNV-1a, then mixed so that similar names land far apart). */
+export function hashText(text) {
+  let hash = 0x811c9dc5
+  for (let i = 0; i < text.length; i++) hash = Math.imul(hash ^ text.charCodeAt(i), 0x01000193)
+  return mix(hash)
+}
+
+/** Returns a function that gives the same series of numbers in [0, 1) for the same seed. */
+export function seededRandom(seed) {
+  let state = seed
+  return () => {
+    state = (state + 0x9e3779b9) | 0
+    return mix(state) / 2 ** 32
+  }
+}
+
+function mix(value) {
+  let bits = Math.imul(value ^ (value >>> 16), 0x85ebca6b)
+  bits = Math.imul(bits ^ (bits >>> 13), 0xc2b2ae35)
+  return (bits ^ (bits >>> 16)) >>> 0
+}
