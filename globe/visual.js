@@ -1,21 +1,43 @@
 import { temperatureK } from '../habitability/inputs.js'
 import { hashText } from '../utils/random.js'
 
-const BASE_COLORS = {
-  ice: '#3b82f6',
-  'temperate-rocky': '#4ade80',
-  desert: '#d6a35c',
-  lava: '#ef4444',
-  ocean: '#0ea5e9',
-  'gas-giant': '#e0b48a',
-  'ice-giant': '#7dd3fc',
+const RINGED_SHARE = 0.25
+const HASH_RANGE = 2 ** 32
+const SEED_RANGE = 2 ** 16
+const LITTLE_KNOWN_COLOR = '#8e8c8a'
+
+/** The globe's whole palette grows from one of these, so it agrees with the dot in the list. */
+const COLORS = {
+  ice: ['#2f6bdc', '#2a7fd0', '#4464dd', '#3a78e6', '#2458c8'],
+  'temperate-rocky': ['#4f9d55', '#6fa04a', '#3f9a6a', '#86a04c', '#479447'],
+  ocean: ['#1486c4', '#1198b8', '#1c78c8', '#12a0ae', '#188ed0'],
+  desert: ['#d6a35c', '#cf8350', '#dcb47c', '#c4754c', '#d2975f'],
+  lava: ['#ef3b24', '#f24a1d', '#e62e28', '#f5551f', '#ea3420'],
+  'ice-giant': ['#7cc8e8', '#86d6d6', '#6aa4ee', '#8fb4ee', '#72cfc0', '#9ccfe8', '#5eb4e4'],
 }
 
+/** Gas giants take the colour of whatever condenses at their temperature. */
+const GAS_GIANT_CLOUDS = [
+  { name: 'ammonia', belowK: 150, colors: ['#d2a679', '#d9bb84', '#c9966c', '#d6b08e'] },
+  { name: 'water', belowK: 350, colors: ['#dcc9a8', '#d6bda8', '#cfc6ae', '#e0c498'] },
+  { name: 'clear', belowK: 800, colors: ['#7f9bd4', '#7c8fd0', '#76a0c8', '#8f94d2'] },
+  { name: 'alkali', belowK: 1400, colors: ['#b0789c', '#9c78b4', '#bc7c88', '#a87098'] },
+  { name: 'silicate', belowK: Infinity, colors: ['#dc8648', '#e09a48', '#d0744c', '#d88c5c'] },
+]
+
+/** A giant with no temperature was found far from its star, so it is drawn cold. */
+function gasGiantColors(temperature) {
+  let index = 0
+  if (temperature !== null) while (temperature >= GAS_GIANT_CLOUDS[index].belowK) index++
+  return GAS_GIANT_CLOUDS[index].colors
+}
+
+/** The type of world, or null when too little is known to tell. */
 function typeOf(radius, temperature) {
-  if (radius === null) return 'desert'
+  if (radius === null) return null
   if (radius > 6) return 'gas-giant'
   if (radius >= 2.5) return 'ice-giant'
-  if (temperature === null) return 'desert'
+  if (temperature === null) return null
   if (temperature > 1000) return 'lava'
   if (temperature < 200) return 'ice'
   if (temperature > 320) return 'desert'
@@ -24,15 +46,22 @@ function typeOf(radius, temperature) {
 
 /** A planet's Visual record, from its name, its resolved inputs and its atmosphere score. */
 export function describeVisual(name, inputs, atmosphereScore) {
-  const type = typeOf(inputs.radius, temperatureK(inputs))
+  const temperature = temperatureK(inputs)
+  const type = typeOf(inputs.radius, temperature)
+  const isGasGiant = type === 'gas-giant'
+  const colors = isGasGiant ? gasGiantColors(temperature) : COLORS[type]
   const hash = hashText(name)
+  const seed = hash % SEED_RANGE
   return {
     planetName: name,
-    type,
-    baseColor: BASE_COLORS[type],
-    bands: type === 'gas-giant',
-    rings: type.endsWith('giant') && hash / 2 ** 32 < 0.25,
+    type: type ?? 'desert',
+    baseColor: type === null ? LITTLE_KNOWN_COLOR : colors[seed % colors.length],
+    bands: isGasGiant,
+    rings: (isGasGiant || type === 'ice-giant') && hash < RINGED_SHARE * HASH_RANGE,
     glow: atmosphereScore ?? 0,
-    seed: hash % 65536,
+    seed,
   }
 }
+
+/** Whether the grey desert stands in for a planet whose size or temperature is unknown. */
+export const isLittleKnown = (visual) => visual.baseColor === LITTLE_KNOWN_COLOR

@@ -1,1 +1,31 @@
-export default {}
+export default {
+  types: {
+    ice: 'Ice world',
+    'temperate-rocky': 'Temperate rocky world',
+    desert: 'Desert world',
+    lava: 'Lava world',
+    ocean: 'Ocean world',
+    'gas-giant': 'Gas giant',
+    'ice-giant': 'Ice giant',
+    unknown: 'Too little is known to picture it',
+  },
+  looks: {
+    ice: 'a deep blue ice world, crossed by bright fractures',
+    'temperate-rocky': 'a rocky world with continents, seas and drifting clouds',
+    desert: 'a desert world of dunes, highlands and craters',
+    lava: 'a fiery red lava world, whose dark crust is split by glowing cracks',
+    ocean: 'an ocean world with a few islands and swirling storms',
+    'gas-giant': 'a gas giant with turbulent bands and storms',
+    'ice-giant': 'a hazy ice giant with faint streaks of cloud',
+    unknown: 'a plain grey world, because too little is known about it',
+  },
+  caption: '{{type}} · Illustration',
+  caption_sized: '{{type}} · about {{size}}× Earth’s width · Illustration',
+  description: 'Illustration of {{name}} as {{look}}.',
+  description_ringed: 'Illustration of {{name}} as {{look}}, circled by rings.',
+  expand: 'Show the globe full screen',
+  close: 'Close',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  reset: 'Reset view',
+}

@@ -1,0 +1,42 @@
+import clamp from 'lodash/clamp.js'
+
+// A colour is [red, green, blue], each from 0 to 1, as a screen shows it.
+
+export const fromHex = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)
+
+export const toCss = (color) => `rgb(${color.map((part) => Math.round(part * 255)).join(', ')})`
+
+export const blend = (from, to, share) => from.map((part, i) => part + (to[i] - part) * share)
+
+export const lighten = (color, share) => blend(color, [1, 1, 1], share)
+
+/** A relative of a colour: its hue turned by degrees, its saturation and brightness scaled. */
+export function vary(color, { hue = 0, saturation = 1, brightness = 1 }) {
+  const grey = (color[0] + color[1] + color[2]) / 3
+  const angle = (hue * Math.PI) / 180
+  return color.map((part, i) => {
+    const across = (color[(i + 2) % 3] - color[(i + 1) % 3]) / Math.sqrt(3)
+    const tint = (part - grey) * Math.cos(angle) + across * Math.sin(angle)
+    return clamp((grey + tint * saturation) * brightness, 0, 1)
+  })
+}
+
+const SUNLIGHT = [1, 0.99, 0.97]
+
+/** Paler than the stars themselves, as an eye adapts: ice stays blue under a red dwarf. */
+const STARLIGHT = [
+  { kelvin: 2500, color: [1, 0.88, 0.77] },
+  { kelvin: 4000, color: [1, 0.94, 0.87] },
+  { kelvin: 5800, color: SUNLIGHT },
+  { kelvin: 7500, color: [0.93, 0.96, 1] },
+  { kelvin: 12000, color: [0.82, 0.9, 1] },
+]
+
+export function starlight(starTeffK) {
+  if (starTeffK === null) return SUNLIGHT
+  const kelvin = clamp(starTeffK, STARLIGHT[0].kelvin, STARLIGHT[STARLIGHT.length - 1].kelvin)
+  const index = STARLIGHT.findIndex((stop, i) => i > 0 && kelvin <= stop.kelvin)
+  const [cooler, hotter] = STARLIGHT.slice(index - 1)
+  const share = (kelvin - cooler.kelvin) / (hotter.kelvin - cooler.kelvin)
+  return blend(cooler.color, hotter.color, share)
+}

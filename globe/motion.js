@@ -1,0 +1,119 @@
+export const MIN_ZOOM = 0.8
+export const MAX_ZOOM = 2
+
+// Angles are in radians, speeds in radians a second, and a rate is the inverse of a time constant.
+const IDLE_SPEED = 0.07
+const CLOUD_SPEED = 0.014
+const FASTEST_COAST = 9
+const COAST_RATE = 2.2
+const PITCH_COAST_RATE = 5
+const EASING_RATE = 9
+const FULL_TURN = 2 * Math.PI
+
+const within = (value, low, high) => Math.min(high, Math.max(low, value))
+
+/**
+ * How a globe is turned and zoomed, and how that changes with touch and time. `pose` is one object
+ * that is changed in place, so that a frame allocates nothing.
+ */
+export function createMotion(restingPitch) {
+  const pose = { yaw: 0, pitch: restingPitch, zoom: 1, cloudDrift: 0 }
+  const speed = { yaw: IDLE_SPEED, pitch: 0 }
+  const remaining = { yaw: 0, pitch: 0, zoom: 0 }
+  let maxPitch = Math.PI / 2
+  let isHeld = false
+  let isReduced = false
+  let listener = null
+
+  function turn(yaw, pitch) {
+    pose.yaw += yaw
+    pose.pitch = within(pose.pitch + pitch, -maxPitch, maxPitch)
+  }
+
+  /** Covers a share of what remains of an eased move. */
+  function ease(share) {
+    turn(remaining.yaw * share, remaining.pitch * share)
+    pose.zoom = within(pose.zoom + remaining.zoom * share, MIN_ZOOM, MAX_ZOOM)
+    remaining.yaw *= 1 - share
+    remaining.pitch *= 1 - share
+    remaining.zoom *= 1 - share
+  }
+
+  /** Integrates the slowing exactly, so that the path is the same at any frame rate. */
+  function coast(seconds) {
+    const yawLost = (speed.yaw - IDLE_SPEED) * (1 - Math.exp(-COAST_RATE * seconds))
+    const pitchLost = speed.pitch * (1 - Math.exp(-PITCH_COAST_RATE * seconds))
+    turn(IDLE_SPEED * seconds + yawLost / COAST_RATE, pitchLost / PITCH_COAST_RATE)
+    speed.yaw -= yawLost
+    speed.pitch -= pitchLost
+  }
+
+  /** The zoom at which the globe will come to rest. */
+  const targetZoom = () => Math.round((pose.zoom + remaining.zoom) * 1e6) / 1e6
+
+  return {
+    pose,
+    targetZoom,
+
+    /** Sets the one function that is told when the pose needs drawing again. */
+    onChange(next) {
+      listener = next
+    },
+
+    limitPitch(limit) {
+      maxPitch = limit
+      turn(0, 0)
+    },
+
+    /** With reduced motion the globe moves only while a finger moves it. */
+    setReduced(next) {
+      isReduced = next
+      listener?.()
+    },
+
+    hold() {
+      isHeld = true
+      speed.yaw = speed.pitch = remaining.yaw = remaining.pitch = 0
+    },
+
+    turnBy(yaw, pitch) {
+      turn(yaw, pitch)
+      listener?.()
+    },
+
+    release(yawSpeed, pitchSpeed) {
+      isHeld = false
+      speed.yaw = within(yawSpeed, -FASTEST_COAST, FASTEST_COAST)
+      speed.pitch = within(pitchSpeed, -FASTEST_COAST, FASTEST_COAST)
+    },
+
+    pinchTo(zoom) {
+      pose.zoom = within(zoom, MIN_ZOOM, MAX_ZOOM)
+      remaining.zoom = 0
+      listener?.()
+    },
+
+    easeZoomTo(zoom) {
+      remaining.zoom = within(zoom, MIN_ZOOM, MAX_ZOOM) - pose.zoom
+      listener?.()
+    },
+
+    /** Eases back to the first view, by the shorter way round. */
+    reset() {
+      speed.yaw = speed.pitch = 0
+      remaining.yaw = Math.round(pose.yaw / FULL_TURN) * FULL_TURN - pose.yaw
+      remaining.pitch = restingPitch - pose.pitch
+      remaining.zoom = 1 - pose.zoom
+      listener?.()
+    },
+
+    /** Lets time pass, and tells whether the globe will go on moving by itself. */
+    advance(seconds) {
+      ease(isReduced ? 1 : 1 - Math.exp(-EASING_RATE * seconds))
+      if (isReduced) return false
+      if (!isHeld) coast(seconds)
+      pose.cloudDrift = (pose.cloudDrift + CLOUD_SPEED * seconds) % FULL_TURN
+      return true
+    },
+  }
+}

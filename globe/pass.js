@@ -1,0 +1,57 @@
+import {
+  BufferAttribute,
+  BufferGeometry,
+  Camera,
+  GLSL3,
+  Mesh,
+  NoBlending,
+  RawShaderMaterial,
+  Scene,
+} from 'three'
+
+const CORNERS = [-1, -1, 0, 1, -1, 0, 1, 1, 0, -1, -1, 0, 1, 1, 0, -1, 1, 0]
+const PRECISION = 'precision highp float; precision highp int; precision highp samplerCube;'
+
+const WHOLE_TARGET = /* glsl */ `
+in vec3 position;
+out vec2 point;
+
+void main() {
+  point = position.xy;
+  gl_Position = vec4(position, 1.0);
+}`
+
+const declare = ([name, value]) => `uniform ${Array.isArray(value) ? 'vec3' : 'float'} ${name};`
+
+/**
+ * One draw call: a shader run over a rectangle. `traits` are numbers and colours that stay fixed,
+ * and are declared for the shader. `inputs` are the first values of the uniforms that it declares.
+ */
+export function createPass(renderer, { vertex = WHOLE_TARGET, fragment, traits, inputs = {} }) {
+  const values = Object.entries({ ...traits, ...inputs })
+  const material = new RawShaderMaterial({
+    glslVersion: GLSL3,
+    vertexShader: [PRECISION, vertex].join('\n'),
+    fragmentShader: [PRECISION, ...Object.entries(traits).map(declare), fragment].join('\n'),
+    uniforms: Object.fromEntries(values.map(([name, value]) => [name, { value }])),
+    blending: NoBlending,
+    depthTest: false,
+    depthWrite: false,
+  })
+  const geometry = new BufferGeometry()
+  geometry.setAttribute('position', new BufferAttribute(new Float32Array(CORNERS), 3))
+  const mesh = new Mesh(geometry, material)
+  mesh.frustumCulled = false
+  const scene = new Scene().add(mesh)
+  const camera = new Camera()
+  scene.matrixWorldAutoUpdate = camera.matrixWorldAutoUpdate = false
+
+  return {
+    uniforms: material.uniforms,
+    draw: () => renderer.render(scene, camera),
+    dispose() {
+      material.dispose()
+      geometry.dispose()
+    },
+  }
+}

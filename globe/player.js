@@ -1,0 +1,86 @@
+/** A longer gap between frames is a stall, across which the globe should not jump. */
+const LONGEST_STEP_SECONDS = 0.1
+
+/** expo-gl says so itself on phones. In a browser, only WebGL2 has this method. */
+const hasWebGL2 = (gl) => gl.supportsWebGL2 ?? typeof gl.texStorage2D === 'function'
+
+/**
+ * The one render loop of a view, which outlives the view's contexts. `onStatus` hears 'baking',
+ * 'sharp', or 'unavailable' when there is nothing to draw with.
+ *
+ * The scene is built inside a running frame, because on iOS a GL call that returns a value blocks
+ * until the app is in front.
+ */
+export function createPlayer({ motion, createScene, onStatus }) {
+  let gl = null
+  let scene = null
+  let status = 'baking'
+  let isRunning = false
+  let request = null
+  let lastTime = null
+
+  function report(next) {
+    if (next === status) return
+    status = next
+    onStatus(status)
+  }
+
+  function drawFrame(time) {
+    request = null
+    const seconds = Math.min((time - (lastTime ?? time)) / 1000, LONGEST_STEP_SECONDS)
+    const isMoving = motion.advance(seconds)
+    try {
+      scene ??= createScene(gl)
+      scene.draw(motion.pose)
+    } catch (error) {
+      console.warn('The globe could not be drawn.', error)
+      loseContext()
+      return
+    }
+    const isSharp = scene.isSharp()
+    report(isSharp ? 'sharp' : 'baking')
+    lastTime = isMoving ? time : null
+    if (isMoving || !isSharp) wake()
+  }
+
+  function wake() {
+    if (isRunning && gl !== null && request === null) request = requestAnimationFrame(drawFrame)
+  }
+
+  function sleep() {
+    if (request !== null) cancelAnimationFrame(request)
+    request = lastTime = null
+  }
+
+  function release() {
+    sleep()
+    scene?.dispose()
+    scene = gl = null
+  }
+
+  function loseContext() {
+    release()
+    report('unavailable')
+  }
+
+  return {
+    wake,
+    release,
+    loseContext,
+
+    /** Takes a view's first context, or one that replaces it. */
+    takeContext(context) {
+      if (!hasWebGL2(context)) return loseContext()
+      release()
+      gl = context
+      report('baking')
+      wake()
+    },
+
+    setRunning(next) {
+      isRunning = next
+      if (isRunning) wake()
+      else sleep()
+    },
+  }
+}

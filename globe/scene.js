@@ -1,0 +1,84 @@
+import Renderer from 'expo-three/build/Renderer.js'
+import { Euler, Matrix3, Matrix4, Vector2 } from 'three'
+
+import { bakeRings, bakeSurface } from './bake.js'
+import { frameGlobe, GLOW_REACH } from './framing.js'
+import { MAX_ZOOM } from './motion.js'
+import { createPass } from './pass.js'
+import { FRAME_VERTEX_SHADER, frameShader } from './shaders/frame.js'
+
+/** The share of the view's half height over which a zoomed globe fades, in place of being cut. */
+const EDGE_FADE = 0.06
+const EDGE_FADE_PER_ZOOM = 0.3
+
+function createRenderer(gl) {
+  const renderer = new Renderer({ gl })
+  renderer.sortObjects = false
+  renderer.setClearAlpha(0)
+  renderer.debug.onShaderError = (_, program, vertex, fragment) => {
+    const logs = [vertex, fragment].map((shader) => gl.getShaderInfoLog(shader))
+    throw new Error([gl.getProgramInfoLog(program), ...logs].join('\n'))
+  }
+  return renderer
+}
+
+/**
+ * Draws one planet into a context, in one call a frame. `hasSoftEdges` is for a view whose top and
+ * bottom are not the screen's. The benchmark passes its own `fragment` shader.
+ */
+export function createScene(gl, look, { hasSoftEdges = false, fragment = frameShader(look) } = {}) {
+  const { drawingBufferWidth: width, drawingBufferHeight: height } = gl
+  const { radius } = frameGlobe(look, width, height)
+  const renderer = createRenderer(gl)
+  const surface = bakeSurface(renderer, look, radius * MAX_ZOOM)
+  const rings = look.hasRings ? bakeRings(renderer, look) : null
+  const pass = createPass(renderer, {
+    vertex: FRAME_VERTEX_SHADER,
+    fragment,
+    traits: look.traits,
+    inputs: {
+      reach: look.hasRings ? look.traits.ringOuter : GLOW_REACH,
+      ringProfile: rings?.texture ?? null,
+      surfaceCube: null,
+      texelAngle: 0,
+      halfView: new Vector2(),
+      pixelSize: 0,
+      edgeFade: 0,
+      planetToView: new Matrix3(),
+      cloudTurn: new Vector2(),
+    },
+  })
+  const { uniforms } = pass
+  const angles = new Euler(0, 0, 0, 'XZY')
+  const rotation = new Matrix4()
+  let hasDrawn = false
+
+  function place({ yaw, pitch, zoom, cloudDrift }) {
+    const pixelSize = 1 / (radius * zoom)
+    const edgeFade = EDGE_FADE + EDGE_FADE_PER_ZOOM * Math.max(0, zoom - 1)
+    rotation.makeRotationFromEuler(angles.set(pitch, yaw, -look.lean))
+    uniforms.planetToView.value.setFromMatrix4(rotation)
+    uniforms.cloudTurn.value.set(Math.cos(cloudDrift), Math.sin(cloudDrift))
+    uniforms.halfView.value.set((width / 2) * pixelSize, (height / 2) * pixelSize)
+    uniforms.pixelSize.value = pixelSize
+    uniforms.edgeFade.value = hasSoftEdges ? edgeFade : 0
+  }
+
+  return {
+    isSharp: () => surface.isSharp,
+
+    draw(pose) {
+      if (hasDrawn && !surface.isSharp) surface.refine()
+      uniforms.surfaceCube.value = surface.cube.texture
+      uniforms.texelAngle.value = Math.PI / 2 / surface.cube.width
+      place(pose)
+      pass.draw()
+      gl.endFrameEXP()
+      hasDrawn = true
+    },
+
+    dispose() {
+      for (const resource of [pass, surface, rings, renderer]) resource?.dispose()
+    },
+  }
+}

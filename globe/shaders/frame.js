@@ -1,0 +1,158 @@
+import { GLOW_REACH } from '../framing.js'
+import { CUBE } from './cube.js'
+import { DITHER } from './dither.js'
+import { NO_RINGS, RINGS } from './rings.js'
+
+/** A rectangle just round the planet. `point` is in planet radii from its centre. */
+export const FRAME_VERTEX_SHADER = /* glsl */ `
+uniform vec2 halfView;
+uniform float reach;
+in vec3 position;
+out vec2 point;
+
+void main() {
+  point = position.xy * min(halfView, reach);
+  gl_Position = vec4(point / halfView, 0.0, 1.0);
+}`
+
+const READ_BAKED_MAP = /* glsl */ `
+uniform samplerCube surfaceCube;
+${CUBE}
+
+vec4 readMap(vec3 p, float footprint) {
+  return textureLod(surfaceCube, sphereToCube(p), log2(footprint / texelAngle) - 0.3);
+}`
+
+const COMMON = /* glsl */ `
+uniform mat3 planetToView;
+uniform vec2 halfView;
+uniform vec2 cloudTurn;
+uniform float pixelSize;
+uniform float texelAngle;
+uniform float edgeFade;
+in vec2 point;
+out vec4 pixel;
+
+const vec3 TO_STAR = normalize(vec3(-0.76, 0.34, 0.55));
+const vec3 TO_EYE = vec3(0.0, 0.0, 1.0);
+const vec3 NIGHT_LIGHT = vec3(0.0035, 0.0045, 0.008);
+
+struct Material {
+  vec3 color;
+  vec3 emission;
+  float relief; // The height, in planet radii, of the map's whole range of alpha.
+  float gloss;
+};
+
+vec3 toLinear(vec3 color) {
+  return color * color;
+}
+
+// Rolls highlights off as film does.
+vec3 toScreen(vec3 light) {
+  return sqrt(light * inversesqrt(1.0 + 0.7 * light * light) * step(0.0, light));
+}`
+
+const CLOUDS = /* glsl */ `
+// The clouds turn a little faster than the ground, and shade both it and themselves.
+vec3 withClouds(vec3 ground, vec3 p, vec3 starward, float footprint, float height) {
+  const float SHADOW_LENGTH = 0.009;
+  mat3 drift = mat3(cloudTurn.x, 0.0, cloudTurn.y, 0.0, 1.0, 0.0, -cloudTurn.y, 0.0, cloudTurn.x);
+  float cover = readMap(drift * p, footprint).b;
+  float shadow = readMap(drift * (p + starward * SHADOW_LENGTH), footprint * 1.5).b;
+  float light = daylight(height + 0.03) * (1.0 + 0.55 * (cover - shadow));
+  vec3 cloud = toLinear(starlight) * sunset(height) * light * 0.95 + NIGHT_LIGHT;
+  return mix(ground * (1.0 - 0.62 * shadow), cloud, cover * cover * (1.6 - 0.63 * cover));
+}`
+
+const NO_CLOUDS = /* glsl */ `
+vec3 withClouds(vec3 ground, vec3 p, vec3 starward, float footprint, float height) {
+  return ground;
+}`
+
+// A height is the sine of the star's angle above the horizon.
+const DAYLIGHT = /* glsl */ `
+float daylight(float height) {
+  const float TWILIGHT = 0.16;
+  float dusk = clamp(height + TWILIGHT, 0.0, 2.0 * TWILIGHT);
+  float light = max(height, dusk * dusk / (4.0 * TWILIGHT));
+  return 1.45 * light * smoothstep(-0.35, 0.4, height);
+}
+
+vec3 sunset(float height) {
+  return mix(vec3(1.0), vec3(1.0, 0.62, 0.42), glow * 0.8 * (1.0 - smoothstep(-0.05, 0.3, height)));
+}
+
+vec3 airglow(float height) {
+  return toLinear(airColor * starlight) * smoothstep(-0.32, 0.6, height) * smoothstep(-0.4, 0.1, height);
+}`
+
+const PLANET = /* glsl */ `
+vec3 lightPlanet(vec3 normal) {
+  vec3 p = normal * planetToView;
+  float height = dot(normal, TO_STAR);
+  vec3 starward = (TO_STAR - normal * height) * planetToView;
+  float footprint = pixelSize * inversesqrt(max(normal.z, 0.03));
+
+  vec4 map = readMap(p, footprint);
+  Material surface = surfaceMaterial(map, p);
+
+  // Ground that rises toward the star faces away from it.
+  float stride = 1.25 * max(footprint, texelAngle);
+  float rise = (readMap(p + starward * stride, footprint).a - map.a) * surface.relief / stride;
+  float slopeLight = clamp(rise, -0.45, 0.45) * smoothstep(-0.12, 0.12, height);
+  float light = daylight(height - slopeLight) * lightThroughRings(normal);
+  light *= mix(1.0, sqrt(normal.z), limbDarkening);
+
+  float mirror = max(dot(normal, normalize(TO_STAR + TO_EYE)), 0.0);
+  float glint = surface.gloss * (0.5 * pow(mirror, 260.0) + 0.1 * pow(mirror, 36.0));
+  vec3 albedo = toLinear(surface.color);
+  vec3 color = (albedo + glint) * toLinear(starlight) * sunset(height) * light;
+  color = withClouds(color + albedo * NIGHT_LIGHT, p, starward, footprint, height);
+  color += surface.emission * mix(1.0, 0.7, smoothstep(-0.1, 0.5, height));
+
+  float slant = 1.0 - normal.z;
+  float air = glow * (0.012 + 0.8 * slant * slant * slant) + haze * slant * slant;
+  return mix(color, airglow(height) * 1.2, min(air, 1.0) * smoothstep(-0.5, 0.0, height));
+}
+
+// The air beyond the limb: a thin bright shell, and a faint halo round it.
+vec4 lightRim(float radius, vec3 normal) {
+  float altitude = max(radius - 1.0, 0.0);
+  float density = 0.9 * exp(-altitude / 0.008) + 0.06 * exp(-altitude / 0.026);
+  vec3 color = toScreen(airglow(dot(normal, TO_STAR)) * density * glow);
+  color *= 1.0 - smoothstep(1.02, ${GLOW_REACH}, radius);
+  return vec4(color, max(color.r, max(color.g, color.b)));
+}
+
+void main() {
+  float radius = length(point);
+  vec3 normal = vec3(point / max(radius, 1.0), sqrt(max(1.0 - radius * radius, 0.0)));
+  vec4 color = vec4(0.0);
+  if (radius > 1.0 - pixelSize && radius < ${GLOW_REACH}) color = lightRim(radius, normal);
+  // The margin keeps a limb pixel's neighbours in the branch, since derivatives need them.
+  if (radius < 1.0 + 3.0 * pixelSize) {
+    float coverage = clamp((1.0 - radius) / (1.4 * pixelSize) + 0.5, 0.0, 1.0);
+    color = mix(color, vec4(toScreen(lightPlanet(normal)), 1.0), coverage);
+  }
+  color = withRings(color);
+  color *= smoothstep(0.0, max(edgeFade, 1e-4), 1.0 - abs(point.y) / halfView.y);
+  // Phones and browsers alike expect colour premultiplied by alpha.
+  pixel = vec4(clamp(color.rgb + dither(), 0.0, color.a), color.a);
+}`
+
+/**
+ * Traces the sphere, its air and its rings for each pixel, which gives smooth edges with no
+ * multisampling. `mapReader` is the GLSL that defines `readMap`.
+ */
+export const frameShader = ({ world, hasRings }, mapReader = READ_BAKED_MAP) =>
+  [
+    COMMON,
+    DITHER,
+    DAYLIGHT,
+    mapReader,
+    world.material,
+    world.hasClouds ? CLOUDS : NO_CLOUDS,
+    hasRings ? RINGS : NO_RINGS,
+    PLANET,
+  ].join('\n')

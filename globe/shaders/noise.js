@@ -1,0 +1,129 @@
+/** Hashes and noises for the bake. They take points in space, so a sphere has no seam or pole. */
+export const NOISE = /* glsl */ `
+const float TAU = 6.2831853;
+const uvec3 AXIS_KEYS = uvec3(0x8f1bbcdcu + 1u, 0x5a827999u, 0x6ed9eba1u);
+
+// A rotation between octaves, so that their grids never line up.
+const mat3 OCTAVE_TURN = mat3(1.0, -4.0, 8.0, 8.0, 4.0, 1.0, -4.0, 7.0, 4.0) / 9.0;
+
+uvec4 scramble(uvec4 bits) {
+  bits = (bits ^ (bits >> 15u)) * 0x9e3779b1u;
+  return bits ^ (bits >> 14u);
+}
+
+// Four numbers from 0 to 1 that belong to a cell of the grid.
+vec4 cellRandom(vec3 cell) {
+  uvec3 keys = uvec3(ivec3(cell) + 4096) * AXIS_KEYS;
+  uint bits = scramble(uvec4(keys.x ^ keys.y ^ keys.z)).x;
+  return vec4((uvec4(bits) >> uvec4(0u, 8u, 16u, 24u)) & 255u) / 255.0;
+}
+
+// Four numbers from 0 to 1 that belong to this planet's nth feature of some kind.
+vec4 featureRandom(int kind, int index) {
+  return cellRandom(floor(noiseOrigin * 50.0) + vec3(kind * 7, index, index * 3));
+}
+
+vec3 pointAt(float longitude, float sineOfLatitude) {
+  float fromAxis = sqrt(1.0 - sineOfLatitude * sineOfLatitude);
+  return vec3(fromAxis * sin(longitude), sineOfLatitude, fromAxis * cos(longitude));
+}
+
+vec3 turnAbout(vec3 p, vec3 axis, float angle) {
+  return mix(axis * dot(axis, p), p, cos(angle)) + cross(axis, p) * sin(angle);
+}
+
+float bell(float x) {
+  return exp(-x * x);
+}
+
+// Simplex noise: the slope in xyz, and in w a value from about -1 to 1.
+// Each lane of a vec4 is one corner of the tetrahedron round the point.
+vec4 slopedNoise(vec3 p) {
+  const vec4 UNSKEW = vec4(0.0, 1.0, 2.0, 3.0) / 6.0;
+  p += noiseOrigin;
+  vec3 cell = floor(p + (p.x + p.y + p.z) / 3.0);
+  vec3 inside = p - cell + (cell.x + cell.y + cell.z) / 6.0;
+  vec3 beatsNext = step(inside.yzx, inside);
+  vec3 isLargest = beatsNext * (1.0 - beatsNext.zxy);
+  vec3 isSmallest = (1.0 - beatsNext) * beatsNext.zxy;
+  vec4 cornerX = vec4(0.0, isLargest.x, 1.0 - isSmallest.x, 1.0);
+  vec4 cornerY = vec4(0.0, isLargest.y, 1.0 - isSmallest.y, 1.0);
+  vec4 cornerZ = vec4(0.0, isLargest.z, 1.0 - isSmallest.z, 1.0);
+
+  cell += 8192.0;
+  uvec4 bits = scramble(
+    uvec4(cell.x + cornerX) * AXIS_KEYS.x ^
+    uvec4(cell.y + cornerY) * AXIS_KEYS.y ^
+    uvec4(cell.z + cornerZ) * AXIS_KEYS.z);
+  vec4 tiltX = vec4(ivec4(bits & 1023u)) / 511.5 - 1.0;
+  vec4 tiltY = vec4(ivec4((bits >> 10u) & 1023u)) / 511.5 - 1.0;
+  vec4 tiltZ = vec4(ivec4(bits >> 22u)) / 511.5 - 1.0;
+
+  vec4 x = inside.x - cornerX + UNSKEW;
+  vec4 y = inside.y - cornerY + UNSKEW;
+  vec4 z = inside.z - cornerZ + UNSKEW;
+  vec4 nearness = max(0.5 - x * x - y * y - z * z, 0.0);
+  vec4 weight = nearness * nearness * nearness;
+  vec4 ramp = tiltX * x + tiltY * y + tiltZ * z;
+  vec4 falloff = -6.0 * nearness * nearness * ramp;
+  return 42.0 * vec4(
+    dot(weight, tiltX) + dot(falloff, x),
+    dot(weight, tiltY) + dot(falloff, y),
+    dot(weight, tiltZ) + dot(falloff, z),
+    dot(weight, ramp));
+}
+
+float noise(vec3 p) {
+  return slopedNoise(p).w;
+}
+
+// Octaves of noise, each about twice as fine as the last and weaker by the factor roughness.
+float fractal(vec3 p, int octaves, float roughness) {
+  float sum = 0.0;
+  float strength = 1.0;
+  for (int i = 0; i < octaves; i++) {
+    sum += strength * noise(p);
+    strength *= roughness;
+    p = OCTAVE_TURN * p * 2.07;
+  }
+  return sum;
+}
+
+// Mountain chains from 0 to about 1: sharp crests, with finer crests on their flanks.
+float ridges(vec3 p, int octaves) {
+  float sum = 0.0;
+  float strength = 0.55;
+  for (int i = 0; i < octaves; i++) {
+    float crest = 1.0 - min(abs(noise(p)) * 1.5, 1.0);
+    crest *= crest;
+    sum += strength * crest;
+    strength *= 0.36 + 0.3 * crest;
+    p = OCTAVE_TURN * p * 2.13;
+  }
+  return sum;
+}
+
+// A flow along the sphere that circles without gathering anywhere, as a fluid's does.
+vec3 eddies(vec3 p, float frequency) {
+  return cross(p, slopedNoise(p * frequency).xyz);
+}
+
+// Breaks space into plates: the distance to the nearest crack, and a number for the plate.
+vec2 plates(vec3 p) {
+  p += noiseOrigin;
+  vec3 home = floor(p);
+  vec4 nearest = vec4(9.0);
+  vec4 second = vec4(9.0);
+  float plate = 0.0;
+  for (int x = -1; x <= 1; x++) for (int y = -1; y <= 1; y++) for (int z = -1; z <= 1; z++) {
+    vec3 cell = home + vec3(x, y, z);
+    vec4 random = cellRandom(cell);
+    vec3 toCentre = cell + random.xyz - p;
+    vec4 centre = vec4(toCentre, dot(toCentre, toCentre));
+    bool isNearest = centre.w < nearest.w;
+    second = isNearest ? nearest : (centre.w < second.w ? centre : second);
+    plate = isNearest ? random.w : plate;
+    nearest = isNearest ? centre : nearest;
+  }
+  return vec2(sqrt(second.w) - sqrt(nearest.w), plate);
+}`

@@ -1,0 +1,98 @@
+import clamp from 'lodash/clamp.js'
+
+import { lighten, vary } from '../color.js'
+
+const map = /* glsl */ `
+const int STORMS = 9;
+const int FLOW_STEPS = 7;
+
+// From -1 in the middle of a dark belt to 1 in the middle of a pale zone.
+float bandAt(float latitude) {
+  return sin(latitude * bandCount + noiseOrigin.x + 1.3 * sin(latitude * 5.3 + noiseOrigin.y));
+}
+
+// Winds the clouds round oval storms. Marks the great one in x, and the small ones in y.
+vec3 windStorms(vec3 p, out vec2 marks) {
+  marks = vec2(0.0);
+  for (int i = 0; i < STORMS; i++) {
+    vec4 random = featureRandom(4, i);
+    bool isGreat = i == 0;
+    float latitude = isGreat ? greatStormLatitude : 1.5 * random.y - 0.75;
+    vec3 centre = pointAt(TAU * (float(i) + 0.7 * random.x) / float(STORMS) - 0.55, latitude);
+    float size = isGreat ? greatStormSize : mix(0.035, 0.085, random.z);
+
+    vec3 east = normalize(cross(vec3(0.0, 1.0, 0.0), centre));
+    vec3 north = cross(centre, east) * 1.6;
+    vec2 local = vec2(dot(p, east), dot(p, north));
+    float away = dot(p, centre) > 0.0 ? length(local) / size : 99.0;
+    float angle = sign(latitude) * 5.0 * bell(away * 0.85);
+    vec2 moved = mat2(cos(angle), sin(angle), -sin(angle), cos(angle)) * local - local;
+    p += east * moved.x + north * moved.y / 2.56;
+
+    float core = 1.0 - smoothstep(0.55, 0.9, away);
+    marks += isGreat ? vec2(core, 0.7 * bell((away - 1.0) * 5.0)) : vec2(0.0, core);
+  }
+  return normalize(p);
+}
+
+// Follows the wind back to where a parcel of cloud came from. Eddies grow where bands meet.
+vec3 traceWind(vec3 p) {
+  for (int i = 0; i < FLOW_STEPS; i++) {
+    float band = bandAt(p.y);
+    float unrest = turbulence * (0.22 + bell(band * 1.3 + 0.35) + 0.7 * pow(p.y * p.y, 3.0));
+    vec3 jet = vec3(p.z, 0.0, -p.x) * band * 0.012;
+    vec3 swirl = 0.0021 * eddies(p, 6.5) + 0.00105 * eddies(p, 19.0);
+    p = normalize(p + jet + swirl * unrest);
+  }
+  return p;
+}
+
+vec4 surfaceMap(vec3 p) {
+  vec2 storms;
+  vec3 source = traceWind(windStorms(p, storms));
+  float stripes = fractal(source * vec3(0.5, 8.0, 0.5), 5, 0.66);
+  float wisps = fractal(source * vec3(9.0, 34.0, 9.0), 4, 0.66);
+  float tint = noise(source * vec3(0.6, 4.5, 0.6) + 19.0);
+  float paleness = 0.54 + 0.25 * bandAt(source.y) + 0.24 * stripes + 0.09 * wisps;
+
+  vec3 color = mix(darkBelt, belt, smoothstep(0.0, 0.38, paleness));
+  color = mix(color, midTone, smoothstep(0.3, 0.6, paleness));
+  color = mix(color, zone, smoothstep(0.55, 0.95, paleness));
+  color = mix(color, accent, 0.5 * smoothstep(0.05, 0.6, tint));
+  color = mix(color, polarHaze * (0.7 + 0.55 * paleness), 0.8 * smoothstep(0.68, 0.96, abs(source.y)));
+  color = mix(color, stormColor * (0.8 + 0.42 * paleness), 0.9 * storms.x);
+  color = mix(color, zone * (0.95 + 0.14 * wisps), 0.8 * min(storms.y, 1.0));
+  return vec4(color, 0.15 + 0.7 * paleness);
+}`
+
+/** A hot giant shines by its own heat, most where the clouds are thin. */
+const material = /* glsl */ `
+Material surfaceMaterial(vec4 map, vec3 p) {
+  float depth = 1.0 - map.a;
+  return Material(map.rgb, vec3(0.2, 0.018, 0.003) * heat * depth * depth * depth, 0.0022, 0.0);
+}`
+
+const FIRST_GLOW_K = 1100
+const FULL_GLOW_K = 2300
+
+export const gasGiant = {
+  map,
+  material,
+  traits: ({ base, between, temperature }) => ({
+    darkBelt: vary(base, { hue: between(-18, -6), saturation: 1.25, brightness: 0.46 }),
+    belt: vary(base, { hue: between(-14, -2), saturation: 1.35, brightness: 0.74 }),
+    midTone: base,
+    zone: lighten(vary(base, { hue: between(4, 20) }), 0.64),
+    accent: vary(base, { hue: between(-24, 24), saturation: between(0.3, 1.3), brightness: 0.92 }),
+    polarHaze: vary(base, { saturation: 0.45, brightness: 0.68 }),
+    stormColor: vary(base, { hue: between(-26, -12), saturation: 1.7, brightness: 0.82 }),
+    airColor: lighten(base, 0.3),
+    bandCount: between(11, 21),
+    turbulence: between(0.7, 1.25),
+    greatStormLatitude: between(0.12, 0.42) * Math.sign(between(-1, 1)),
+    greatStormSize: between(0.14, 0.24),
+    heat: clamp(((temperature ?? 0) - FIRST_GLOW_K) / (FULL_GLOW_K - FIRST_GLOW_K), 0, 1),
+    limbDarkening: 0.6,
+    haze: 0.22,
+  }),
+}

@@ -1,0 +1,66 @@
+import { lighten, vary } from '../color.js'
+import { paintedMaterial } from './painted.js'
+
+const map = /* glsl */ `
+const int RIFTS = 26;
+
+// A line from 0 to 1 that fades, where it is thinner than a texel, in place of breaking up.
+float stroke(float away, float width) {
+  float drawn = max(width, texelAngle * 0.8);
+  return bell(away / drawn) * width / drawn;
+}
+
+// Long arcs that taper at both ends: their bright cores, and the light scattered round them.
+vec2 rifts(vec3 p) {
+  vec2 sum = vec2(0.0);
+  for (int i = 0; i < RIFTS; i++) {
+    vec4 random = featureRandom(3, i);
+    vec3 pole = pointAt(TAU * random.x, 1.96 * random.y - 0.98);
+    float away = abs(dot(p, pole) - 0.9 * (random.z - 0.5));
+    float taper = smoothstep(-0.2, 0.8, dot(p, cross(pole, pole.yzx + 0.3)));
+    float width = mix(0.0012, 0.0052, random.w * random.w) * taper;
+    sum += vec2(stroke(away, width), exp(-away / (width * 6.0 + 1e-4)) * taper);
+  }
+  return min(sum, 1.2);
+}
+
+vec4 surfaceMap(vec3 p) {
+  vec3 bent = p + 0.014 * eddies(p, 2.2);
+  vec3 jagged = bent + 0.0022 * eddies(p, 11.0) + 0.0007 * eddies(p, 37.0);
+  float grain = fractal(p * 13.0, 5, 0.7);
+  float depth = fractal(bent * 1.5 + 11.0, 4, 0.58);
+  float shattered = smoothstep(-0.25, 0.4, fractal(p * 1.7 + 29.0, 2, 0.5));
+
+  vec2 sheets = plates(jagged * sheetScale);
+  vec2 floes = plates(jagged * sheetScale * 3.7);
+  vec2 rift = rifts(jagged);
+  float sheetCracks = stroke(sheets.x / sheetScale, 0.0034 + 0.002 * depth) * (0.75 + 0.4 * grain);
+  float floeCracks = stroke(floes.x / (sheetScale * 3.7), 0.0018) * shattered * (0.55 + 0.4 * grain);
+  float cracks = clamp(max(rift.x, max(sheetCracks * 0.8, floeCracks)), 0.0, 1.0);
+
+  float clarity = 0.5 + 0.45 * depth + 0.26 * (sheets.y - 0.5) + 0.3 * (floes.y - 0.5) * shattered;
+  vec3 color = mix(deepIce, blueIce, smoothstep(0.05, 0.85, clarity + 0.07 * grain));
+  color = mix(color, litIce, min(0.42 * rift.y + 0.24 * exp(-sheets.x * 13.0), 0.8));
+  float frost = smoothstep(0.0, 0.8, 0.6 * depth + 0.17 * grain + pow(p.y * p.y, 2.5) + frostiness);
+  color = mix(color, snow, 0.8 * frost);
+  color = mix(color, snow * 1.06, cracks);
+
+  float height = 0.35 + 0.16 * cracks + 0.1 * rift.y + 0.07 * grain * (0.35 + frost);
+  return vec4(color, height + 0.1 * floes.y * shattered * smoothstep(0.0, 0.12, floes.x));
+}`
+
+export const ice = {
+  map,
+  material: paintedMaterial({ relief: 0.012, gloss: 0.22 }),
+  traits: ({ base, between }) => ({
+    deepIce: vary(base, { hue: 5, saturation: 1.1, brightness: 0.42 }),
+    blueIce: vary(base, { brightness: 0.86 }),
+    litIce: lighten(vary(base, { hue: -20, brightness: 1.15 }), 0.2),
+    snow: lighten(vary(base, { hue: -14 }), 0.76),
+    airColor: lighten(base, 0.4),
+    sheetScale: between(1.8, 3.6),
+    frostiness: between(-0.12, 0.1),
+    limbDarkening: 0,
+    haze: 0,
+  }),
+}

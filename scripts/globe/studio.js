@@ -1,0 +1,50 @@
+import { readFileSync } from 'node:fs'
+import { fileURLToPath } from 'node:url'
+
+import { chromium } from '@playwright/test'
+import { build } from 'esbuild'
+
+import { planetFromRow } from '../../catalogue/planet.js'
+import { climateOf } from '../../globe/look.js'
+import { describeVisual } from '../../globe/visual.js'
+import { computeFactors } from '../../habitability/factors.js'
+import { resolveInputs } from '../../habitability/inputs.js'
+import { launchOptions } from '../chromium.js'
+import { SAMPLE_ROWS } from '../standIn/samplePlanets.js'
+
+/** What the scene needs of an archive row, worked out as the app does. */
+export function subjectFromRow(row) {
+  const planet = planetFromRow(row)
+  const inputs = resolveInputs(planet)
+  const { atmosphereScore } = computeFactors(inputs)
+  const visual = describeVisual(planet.name, inputs, atmosphereScore)
+  return { visual, climate: climateOf(inputs) }
+}
+
+/** The planets of an archive reply, or of the project's sample when there is no file. */
+export const readSubjects = (file) =>
+  (file ? JSON.parse(readFileSync(file, 'utf8')) : SAMPLE_ROWS).map(subjectFromRow)
+
+/** Puts the app's scene, without the app, into a page, as the functions of easel.js. */
+export async function installEasel(page) {
+  const { outputFiles } = await build({
+    entryPoints: [fileURLToPath(new URL('easel.js', import.meta.url))],
+    bundle: true,
+    write: false,
+    globalName: 'easel',
+    define: { global: 'globalThis' },
+  })
+  await page.addScriptTag({ content: outputFiles[0].text })
+}
+
+/** Runs some work on a page that has the easel. */
+export async function inStudio(work) {
+  const browser = await chromium.launch(launchOptions())
+  try {
+    const page = await browser.newPage()
+    await installEasel(page)
+    return await work(page)
+  } finally {
+    await browser.close()
+  }
+}
