@@ -1,34 +1,59 @@
-/** 1 from `low` to `high`, falling linearly to 0 at `floor` and at `ceiling`. */
-function plateau(value, floor, low, high, ceiling) {
+/** Each range is: zero up to here, one from here, one up to here, zero from here. */
+export const LIGHT_RANGE = { floor: 0.1, low: 0.35, high: 1.75, ceiling: 3 }
+export const TEMPERATURE_RANGE = { floor: 150, low: 200, high: 320, ceiling: 400 }
+export const RADIUS_RANGE = { floor: 0.3, low: 0.5, high: 1.6, ceiling: 2.5 }
+export const ESCAPE_RANGE = { floor: 0.3, low: 0.7, high: 2, ceiling: 4 }
+export const STAR_RANGE = { floor: 2600, low: 3900, high: 6500, ceiling: 10000 }
+
+export const ECCENTRIC_ABOVE = 0.3
+export const YOUNG_BELOW_GYR = 1
+
+const COOLEST_STAR_SCORE = 0.4
+const YOUTH_PENALTY = 0.2
+
+export function plateau(value, { floor, low, high, ceiling }) {
   if (value <= floor || value >= ceiling) return 0
   if (value < low) return (value - floor) / (low - floor)
   return value > high ? (ceiling - value) / (ceiling - high) : 1
 }
 
+/** Escape speed, as a multiple of Earth's. */
+export const escapeSpeed = ({ mass, radius }) => Math.sqrt(mass / radius)
+
+/** What a stretched orbit leaves of the atmosphere factor. */
+export function orbitSteadiness(eccentricity) {
+  if (eccentricity === null || eccentricity <= ECCENTRIC_ABOVE) return 1
+  return (1 - eccentricity) / (1 - ECCENTRIC_ABOVE)
+}
+
 function temperatureFactor({ insolation, eqTempK }) {
-  if (insolation !== null) return plateau(insolation, 0.1, 0.35, 1.75, 3)
-  return eqTempK === null ? null : plateau(eqTempK, 150, 200, 320, 400)
+  if (insolation !== null) return plateau(insolation, LIGHT_RANGE)
+  return eqTempK === null ? null : plateau(eqTempK, TEMPERATURE_RANGE)
 }
 
 function sizeFactor({ radius }) {
-  return radius === null ? null : plateau(radius, 0.3, 0.5, 1.6, 2.5)
+  return radius === null ? null : plateau(radius, RADIUS_RANGE)
 }
 
-function atmosphereFactor({ radius, mass, eccentricity }) {
-  if (radius === null) return null
-  if (radius > 2.5) return 0
-  if (mass === null) return null
-  const hold = plateau(Math.sqrt(mass / radius), 0.3, 0.7, 2, 4)
-  return eccentricity !== null && eccentricity > 0.3 ? (hold * (1 - eccentricity)) / 0.7 : hold
+function atmosphereFactor(inputs) {
+  if (inputs.radius === null) return null
+  if (inputs.radius > RADIUS_RANGE.ceiling) return 0
+  if (inputs.mass === null) return null
+  return plateau(escapeSpeed(inputs), ESCAPE_RANGE) * orbitSteadiness(inputs.eccentricity)
+}
+
+/** A cool star's score falls more gently than a hot one's, and never to zero. */
+function starMildness(teffK) {
+  const mildness = plateau(teffK, STAR_RANGE)
+  return teffK < STAR_RANGE.low
+    ? COOLEST_STAR_SCORE + (1 - COOLEST_STAR_SCORE) * mildness
+    : mildness
 }
 
 function stellarFactor({ starTeffK, starAgeGyr }) {
   if (starTeffK === null) return null
-  const steadiness =
-    starTeffK < 3900
-      ? 0.4 + (0.6 * Math.max(0, starTeffK - 2600)) / 1300
-      : plateau(starTeffK, 0, 3900, 6500, 10000)
-  return starAgeGyr !== null && starAgeGyr < 1 ? Math.max(0, steadiness - 0.2) : steadiness
+  const isYoung = starAgeGyr !== null && starAgeGyr < YOUNG_BELOW_GYR
+  return Math.max(0, starMildness(starTeffK) - (isYoung ? YOUTH_PENALTY : 0))
 }
 
 /** The four factors, each from 0 to 1, or null where it cannot be computed. */

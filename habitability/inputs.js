@@ -1,5 +1,5 @@
-const SUN_TEFF_K = 5772
-const DAYS_PER_YEAR = 365.25
+export const SUN_TEFF_K = 5772
+export const DAYS_PER_YEAR = 365.25
 const RADIUS_EXPONENT = 0.27
 const EARTH_EQ_TEMP_K = 278.3
 
@@ -21,15 +21,32 @@ function orbitAu({ semiMajorAxisAu, orbitalPeriodDays, starMassSun }) {
   return Math.cbrt(starMassSun * (orbitalPeriodDays / DAYS_PER_YEAR) ** 2)
 }
 
-function derivedInsolation(planet) {
+function lightFromOrbit(planet) {
   const luminosity = luminositySun(planet)
   const distance = orbitAu(planet)
   return luminosity === null || distance === null ? null : usable(luminosity / distance ** 2)
 }
 
+const lightFromTemperature = (kelvin) =>
+  kelvin === null ? null : usable((kelvin / EARTH_EQ_TEMP_K) ** 4)
+
+/** The equilibrium temperature of a black planet under so many times Earth's light. */
+export const temperatureUnder = (light) => EARTH_EQ_TEMP_K * light ** 0.25
+
+/** The radius that goes with a mass, kept on the right side of a limit that the archive sets. */
+function radiusFromMass(mass, { radiusEarth, extra }) {
+  const estimate = mass ** RADIUS_EXPONENT
+  if (radiusEarth === null) return estimate
+  return extra.radiusLimit > 0 ? Math.min(estimate, radiusEarth) : Math.max(estimate, radiusEarth)
+}
+
 /**
  * What scoring and the globe know of a planet: its measurements, with estimates in the gaps.
  * Whatever can be neither read nor estimated is null.
+ *
+ * `insolation` is what the temperature factor goes by, so it is null beside a lone `eqTempK`.
+ * `starlight` is the best figure for the same quantity from any source, and places the planet in
+ * the habitable zone. It is rough when it rests on a temperature, whose error counts four times.
  */
 export function resolveInputs(planet) {
   const { extra, insolationEarth, eqTempK, starTeffK } = planet
@@ -37,10 +54,15 @@ export function resolveInputs(planet) {
   const mass = measured(planet.massEarth, extra.massLimit)
   const hasSize = radius !== null || mass !== null
   const hasWarmth = insolationEarth !== null || eqTempK !== null
+  const light = insolationEarth ?? lightFromOrbit(planet)
   return {
-    radius: radius ?? (hasSize ? usable(mass ** RADIUS_EXPONENT) : null),
+    radius: radius ?? (hasSize ? radiusFromMass(mass, planet) : null),
     mass: mass ?? (hasSize ? usable(radius ** (1 / RADIUS_EXPONENT)) : null),
-    insolation: hasWarmth ? insolationEarth : derivedInsolation(planet),
+    insolation: hasWarmth ? insolationEarth : light,
+    starlight: light ?? lightFromTemperature(eqTempK),
+    isStarlightFromTemperature: light === null,
+    isStarlightRough:
+      insolationEarth === null && (light === null || planet.starLuminosityLog === null),
     eqTempK,
     eccentricity: measured(planet.eccentricity, extra.eccentricityLimit),
     starTeffK,
@@ -51,5 +73,5 @@ export function resolveInputs(planet) {
 
 /** The equilibrium temperature, from the insolation where the archive has none. */
 export function temperatureK({ eqTempK, insolation }) {
-  return eqTempK ?? (insolation === null ? null : EARTH_EQ_TEMP_K * insolation ** 0.25)
+  return eqTempK ?? (insolation === null ? null : temperatureUnder(insolation))
 }

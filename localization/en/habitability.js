@@ -1,1 +1,101 @@
-export default {}
+import insights from './insights.js'
+
+export default {
+  title: 'Habitability',
+  classes: {
+    temperate: 'Likely temperate',
+    marginal: 'Marginal',
+    unlikely: 'Unlikely',
+    unknown: 'Insufficient data',
+  },
+  total: {
+    outOf: '/ 100',
+    spoken: 'Habitability score {{total}} out of 100: {{className}}',
+    spoken_estimated: 'Habitability score {{total}} out of 100: {{className}}. Rests on estimates',
+    spokenUnknown: 'No habitability score: {{className}}',
+    isEstimated: 'Rests on estimates',
+  },
+  factors: {
+    temperature: 'Temperature',
+    size: 'Size',
+    atmosphere: 'Atmosphere',
+    star: 'Star',
+    unknown: 'Unknown',
+    spoken: '{{name}} factor',
+  },
+  readings: {
+    light: '{{amount}} Earth’s light',
+    temperature: '{{temperature}} at equilibrium',
+    width: '{{amount}} Earth’s width',
+    escape: '{{amount}} Earth’s escape speed',
+    escapeAndOrbit: '{{amount}} Earth’s escape speed, on an orbit of eccentricity {{eccentricity}}',
+    deepGas: 'Too large for a thin atmosphere like Earth’s',
+    star: '{{temperature}} at its surface',
+    starAndAge: '{{temperature}}, {{age}} old',
+    unknown: {
+      temperature: 'No temperature or starlight is listed',
+      size: 'No radius or mass is measured',
+      atmosphere: 'Needs a radius or a mass',
+      star: 'No temperature is listed for the star',
+    },
+  },
+  zone: {
+    title: 'Habitable zone',
+    hotter: 'Hotter',
+    colder: 'Colder',
+    planet: 'This planet',
+    venus: 'Venus',
+    earth: 'Earth',
+    mars: 'Mars',
+    places: {
+      tooWarm: 'Closer in than the zone',
+      warmEdge: 'In the zone, near its warm edge',
+      inZone: 'In the zone',
+      coldEdge: 'In the zone, near its cold edge',
+      tooCold: 'Beyond the zone',
+    },
+    spoken: 'Habitable zone chart. {{place}}.',
+    key: 'Each world is placed by the light it gets. The band is this star’s zone, fainter where it is less sure.',
+    keyWithoutStar:
+      'Each world is placed by the light it gets. The star is not known, so the band is the Sun’s zone.',
+  },
+  estimates: {
+    title: 'This score rests on estimates',
+    lightByOrbit: 'Its starlight is worked out from its star and its orbit.',
+    lightByTemperature: 'Its starlight is worked out from its temperature.',
+    radius: 'Its radius is estimated, not measured.',
+    radiusLimit: 'Only a limit on its radius is known.',
+    mass: 'Its mass is estimated from its radius.',
+    minimumMass: 'Its mass is a minimum: the true mass may be higher.',
+  },
+  footnote: {
+    network:
+      'The score comes from a small model on this device, and is not an average of the bars. It is not a chance of life.',
+    fallback:
+      'The scoring model could not be loaded, so the score is a weighted average of the bars. It is not a chance of life.',
+  },
+  amount: {
+    percent: '{{value}}% of',
+    times: '{{value}} times',
+    fraction: '1/{{value}} of',
+    tiny: 'less than a millionth of',
+    vast: 'over a million times',
+    estimated: 'an estimated {{amount}}',
+    atLeast: 'at least {{amount}}',
+    atMost: 'at most {{amount}}',
+  },
+  units: {
+    kelvin: '{{value}}\u00a0K',
+    kelvinAndCelsius: '{{kelvin}} ({{celsius}}\u00a0°C)',
+    hours_one: '{{value}} hour',
+    hours_other: '{{value}} hours',
+    days_one: '{{value}} day',
+    days_other: '{{value}} days',
+    years_one: '{{value}} Earth year',
+    years_other: '{{value}} Earth years',
+    newborn: 'under a million years',
+    millionYears: '{{value}} million years',
+    billionYears: '{{value}} billion years',
+  },
+  insights,
+}

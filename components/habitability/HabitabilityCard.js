@@ -1,0 +1,52 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { explainScore } from '../../habitability/explanation.js'
+import { IS_FALLBACK } from '../../habitability/score.js'
+import { Panel } from '../Panel.js'
+import { Caption } from '../Typography.js'
+import { EstimateNote } from './EstimateNote.js'
+import { FactorBar } from './FactorBar.js'
+import { InsightList } from './InsightList.js'
+import { ScoreSummary } from './ScoreSummary.js'
+import { ZoneChart } from './ZoneChart.js'
+
+const Rule = () => <View className='my-1 h-[1px] bg-white/10' />
+
+/** A planet's score and the reasons for it. `score` is the record that scoreInputs gives. */
+export function HabitabilityCard({ planet, score }) {
+  const { t } = useTranslation('habitability')
+  const { insights, bars, zone, estimates } = useMemo(
+    () => explainScore(planet, score, t),
+    [planet, score, t]
+  )
+
+  return (
+    <Panel title={t('title')} testID='habitability-card'>
+      <ScoreSummary
+        total={score.total}
+        verdict={score.verdict}
+        isEstimated={estimates.length > 0}
+      />
+      <InsightList insights={insights} />
+      <Rule />
+      {bars.map((bar) => (
+        <FactorBar key={bar.factor} {...bar} />
+      ))}
+      {zone && (
+        <>
+          <Rule />
+          <ZoneChart {...zone} />
+        </>
+      )}
+      {score.total !== null && (
+        <>
+          <Rule />
+          {estimates.length > 0 && <EstimateNote estimates={estimates} />}
+          <Caption>{t(IS_FALLBACK ? 'footnote.fallback' : 'footnote.network')}</Caption>
+        </>
+      )}
+    </Panel>
+  )
+}

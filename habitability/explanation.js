@@ -1,0 +1,40 @@
+import upperFirst from 'lodash/upperFirst.js'
+
+import { gatherEvidence } from './explain/evidence.js'
+import { wordInsights } from './explain/insights.js'
+import { READING_OF, wordEstimates } from './explain/readings.js'
+import { FACTOR_FIELDS } from './explain/standings.js'
+import { habitableZone, placeInZone } from './zone.js'
+
+function describeBars(evidence, score, t) {
+  return Object.entries(FACTOR_FIELDS).map(([factor, field]) => ({
+    factor,
+    value: score[field],
+    reading:
+      score[field] === null
+        ? t(`habitability:readings.unknown.${factor}`)
+        : upperFirst(READING_OF[factor](evidence, t)),
+  }))
+}
+
+function describeZone({ inputs: { starlight, starTeffK } }) {
+  if (starlight === null) return null
+  const limits = habitableZone(starTeffK)
+  return {
+    starlight,
+    limits,
+    place: placeInZone(starlight, limits),
+    isStarKnown: starTeffK !== null,
+  }
+}
+
+/** All that the habitability card says beside the total and the class. `t` is i18next's. */
+export function explainScore(planet, score, t) {
+  const evidence = gatherEvidence(planet)
+  return {
+    insights: wordInsights(evidence, t),
+    bars: describeBars(evidence, score, t),
+    zone: describeZone(evidence),
+    estimates: score.total === null ? [] : wordEstimates(evidence, t),
+  }
+}

@@ -1,0 +1,39 @@
+import clamp from 'lodash/clamp.js'
+
+import { SUN_TEFF_K } from './inputs.js'
+
+/** The star temperatures that the fit below covers. A star beyond them takes the nearer end. */
+export const COOLEST_FITTED_K = 2600
+export const HOTTEST_FITTED_K = 7200
+
+const FIT_CENTRE_K = 5780
+
+// Kopparapu et al. 2014: each limit is a polynomial in the star's temperature, constant term first.
+const RECENT_VENUS = [1.776, 2.136e-4, 2.533e-8, -1.332e-11, -3.097e-15]
+const RUNAWAY_GREENHOUSE = [1.107, 1.332e-4, 1.58e-8, -8.308e-12, -1.931e-15]
+const MAXIMUM_GREENHOUSE = [0.356, 6.171e-5, 1.698e-9, -3.198e-12, -5.575e-16]
+const EARLY_MARS = [0.32, 5.547e-5, 1.526e-9, -2.874e-12, -5.011e-16]
+
+/**
+ * A star's habitable zone, as multiples of the light Earth gets. A star of unknown temperature is
+ * given the Sun's.
+ */
+export function habitableZone(starTeffK) {
+  const offset = clamp(starTeffK ?? SUN_TEFF_K, COOLEST_FITTED_K, HOTTEST_FITTED_K) - FIT_CENTRE_K
+  const limit = (terms) => terms.reduceRight((sum, term) => sum * offset + term, 0)
+  return {
+    optimistic: { inner: limit(RECENT_VENUS), outer: limit(EARLY_MARS) },
+    conservative: { inner: limit(RUNAWAY_GREENHOUSE), outer: limit(MAXIMUM_GREENHOUSE) },
+  }
+}
+
+// The two outer limits lie within a measurement's error of each other, so the cold edge is widened.
+const COLD_EDGE_WIDTH = 1.2
+
+/** Where so much light puts a planet, from the star outwards. */
+export function placeInZone(starlight, { optimistic, conservative }) {
+  if (starlight > optimistic.inner) return 'tooWarm'
+  if (starlight > conservative.inner) return 'warmEdge'
+  if (starlight >= conservative.outer * COLD_EDGE_WIDTH) return 'inZone'
+  return starlight >= optimistic.outer ? 'coldEdge' : 'tooCold'
+}

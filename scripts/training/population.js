@@ -1,0 +1,97 @@
+import { planetFromRow } from '../../catalogue/planet.js'
+import { computeFactors } from '../../habitability/factors.js'
+import { SCALES } from '../../habitability/features.js'
+import {
+  DAYS_PER_YEAR,
+  resolveInputs,
+  SUN_TEFF_K,
+  temperatureUnder,
+} from '../../habitability/inputs.js'
+import { seededRandom } from '../../utils/random.js'
+
+/** How often each column is left out. Gaps are commoner than in the archive, to learn them well. */
+const GAP_RATES = {
+  pl_rade: 0.15,
+  pl_bmasse: 0.2,
+  pl_insol: 0.5,
+  pl_eqt: 0.35,
+  pl_orbsmax: 0.3,
+  pl_orbper: 0.3,
+  pl_orbeccen: 0.3,
+  st_teff: 0.06,
+  st_rad: 0.15,
+  st_lum: 0.5,
+  st_age: 0.25,
+}
+
+/** Most planets are drawn near the edges that decide a score, and the rest from anywhere. */
+const SHARE_NEAR_EDGES = 0.7
+/** Young giants glow with their own heat, and the archive mixes papers that disagree. */
+const SHARE_WITH_UNRELATED_TEMPERATURE = 0.2
+
+function createDice(seed) {
+  const random = seededRandom(seed)
+  const between = (low, high) => low + (high - low) * random()
+  const normal = () => Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random())
+  const logBetween = (low, high) => low * (high / low) ** random()
+  return {
+    between,
+    logBetween,
+    chance: (share) => random() < share,
+    scatter: (spread) => Math.exp(spread * normal()),
+    anywhere: ({ lowest, highest }) => logBetween(lowest, highest),
+  }
+}
+
+/** A rough main-sequence star. */
+function drawStar(dice) {
+  const teffK = dice.chance(0.95) ? dice.between(2300, 7400) : dice.logBetween(7000, 12000)
+  const radius = (teffK / SUN_TEFF_K) ** 1.8 * dice.scatter(0.2)
+  return {
+    st_teff: teffK,
+    st_rad: radius,
+    st_mass: radius * dice.scatter(0.1),
+    st_lum: Math.log10(radius ** 2 * (teffK / SUN_TEFF_K) ** 4),
+    st_age: dice.chance(0.2) ? dice.between(0, 1) : dice.between(1, 14),
+  }
+}
+
+function drawOrbit(dice, star) {
+  const isNearEdge = dice.chance(SHARE_NEAR_EDGES)
+  const light = isNearEdge ? dice.logBetween(0.1, 4) : dice.anywhere(SCALES.starlight)
+  const distanceAu = Math.sqrt(10 ** star.st_lum / light)
+  return {
+    pl_insol: light,
+    pl_eqt: dice.chance(SHARE_WITH_UNRELATED_TEMPERATURE)
+      ? dice.anywhere(SCALES.eqTempK)
+      : temperatureUnder(light) * dice.scatter(0.08),
+    pl_orbsmax: distanceAu,
+    pl_orbper: DAYS_PER_YEAR * Math.sqrt(distanceAu ** 3 / star.st_mass),
+    pl_orbeccen: dice.between(0, 1) ** 3,
+  }
+}
+
+function drawBody(dice) {
+  const isNearEdge = dice.chance(SHARE_NEAR_EDGES)
+  const radius = isNearEdge ? dice.between(0.3, 3.4) : dice.anywhere(SCALES.radius)
+  const usualMass = radius < 1.3 ? radius ** 3.6 : 1.6 * radius ** 1.8
+  return { pl_rade: radius, pl_bmasse: usualMass * dice.scatter(0.8) }
+}
+
+function drawRow(dice) {
+  const star = drawStar(dice)
+  const row = { ...star, ...drawOrbit(dice, star), ...drawBody(dice) }
+  for (const [column, rate] of Object.entries(GAP_RATES)) {
+    if (dice.chance(rate)) row[column] = null
+  }
+  return row
+}
+
+/** Nameless generated planets, passed through the app's own mapping: `{ inputs, factors }` each. */
+export function generatePlanets(count, seed) {
+  const dice = createDice(seed)
+  return Array.from({ length: count }, () => {
+    const inputs = resolveInputs(planetFromRow(drawRow(dice)))
+    return { inputs, factors: computeFactors(inputs) }
+  })
+}
