@@ -62,3 +62,7 @@ export const COLUMNS = [
   extra('disc_telescope', 'telescope', 'text', 'discovery', null, 'plain'),
   extra('pl_controv_flag', 'disputed', 'flag', 'discovery', null, 'yesNo'),
 ]
+
+export const SOURCE_TABLE = 'pscomppars'
+
+export const QUERY = `select ${COLUMNS.map(({ archive }) => archive).join(',')} from ${SOURCE_TABLE}`

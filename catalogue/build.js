@@ -1,0 +1,66 @@
+import { describeVisual } from '../globe/visual.js'
+import { resolveInputs } from '../habitability/inputs.js'
+import { scoreInputs } from '../habitability/score.js'
+import { orderBy, sortNames } from './order.js'
+import { FACTORS, PARTS } from './parts.js'
+import { planetAt, tableFromRows } from './planet.js'
+import { rowsByName } from './reply.js'
+import { joinPages } from './table.js'
+
+const ROWS_PER_STEP = 100
+
+// Finer than any bar can show, and far shorter to store.
+const shorten = (share) => (share === null ? null : Math.round(share * 1e4) / 1e4)
+
+const DERIVED_FIELDS = [...PARTS.results, ...PARTS.visuals]
+
+function deriveColumns(table, start, end) {
+  const records = []
+  for (let row = start; row < end; row++) {
+    const planet = planetAt(table, row)
+    const inputs = resolveInputs(planet)
+    const score = scoreInputs(inputs)
+    records.push({ score, visual: describeVisual(planet.name, inputs, score.atmosphereScore) })
+  }
+  const columns = { output: records.map(({ score }) => score.output) }
+  for (const field of DERIVED_FIELDS) {
+    const source = PARTS.results.includes(field) ? 'score' : 'visual'
+    const values = records.map((record) => record[source][field])
+    columns[field] = FACTORS.includes(field) || field === 'glow' ? values.map(shorten) : values
+  }
+  return columns
+}
+
+function* inSteps(count, progressFrom, progressTo, makePage) {
+  const pages = []
+  for (let start = 0; start < count; start += ROWS_PER_STEP) {
+    pages.push(makePage(start, Math.min(count, start + ROWS_PER_STEP)))
+    yield progressFrom + ((progressTo - progressFrom) * start) / count
+  }
+  return joinPages(pages)
+}
+
+const READ_SHARE = 0.3
+
+/** Gives a table of planets its results, visuals and sort orders, in place of any it had. */
+export function* scoreTable(table) {
+  const { output, ...derived } = yield* inSteps(table.name.length, READ_SHARE, 1, (start, end) =>
+    deriveColumns(table, start, end)
+  )
+  yield 1
+  const byScore = orderBy(output, -1)
+  yield 1
+  const byDistance = orderBy(table.distanceParsec, 1)
+  yield 1
+  return { ...table, ...derived, byScore, byDistance, byYear: orderBy(table.discoveryYear, -1) }
+}
+
+/** Turns the archive's rows into the whole table. */
+export function* buildTable(rows) {
+  const byName = yield* rowsByName(rows)
+  const names = yield* sortNames([...byName.keys()])
+  const planets = yield* inSteps(names.length, 0, READ_SHARE, (start, end) =>
+    tableFromRows(names.slice(start, end).map((name) => byName.get(name)))
+  )
+  return yield* scoreTable(planets)
+}

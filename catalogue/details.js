@@ -1,0 +1,12 @@
+import { PARTS } from './parts.js'
+import { planetAt } from './planet.js'
+import { recordAt } from './table.js'
+
+/** The Planet, its stored score and its Visual, from a row of the whole table. */
+export function detailsAt(table, row) {
+  return {
+    planet: planetAt(table, row),
+    score: recordAt(table, PARTS.results, row),
+    visual: { planetName: table.name[row], ...recordAt(table, PARTS.visuals, row) },
+  }
+}

@@ -1,0 +1,33 @@
+import { PARTS } from './parts.js'
+import { toLightYears } from './planet.js'
+import { indexNames } from './search.js'
+import { recordAt } from './table.js'
+
+function methodsByCount(column) {
+  const counts = new Map()
+  for (let row = 0; row < column.length; row++) {
+    counts.set(column[row], (counts.get(column[row]) ?? 0) + 1)
+  }
+  counts.delete(null)
+  return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a))
+}
+
+/** A table made ready to search, with its discovery methods, commonest first. */
+export function createList(table) {
+  return {
+    table,
+    names: indexNames(table.name),
+    methods: methodsByCount(table.discoveryMethod),
+  }
+}
+
+/** A planet's row number, or -1. */
+export const rowOf = (list, name) => list.table.name.indexOf(name)
+
+const SUMMARY = [...PARTS.list, 'total', 'verdict', 'type', 'baseColor', 'rings']
+
+/** What a list shows of a planet. */
+export function summaryAt({ table }, row) {
+  const summary = recordAt(table, SUMMARY, row)
+  return { ...summary, distanceLy: toLightYears(summary.distanceParsec) }
+}

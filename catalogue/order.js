@@ -1,0 +1,24 @@
+import { mapInSteps } from '../utils/slices.js'
+
+const DIGIT_ZERO = 48
+
+// A number's length goes before it, so that plain text order puts 2 before 10.
+const withLength = (_, digits) => String.fromCharCode(DIGIT_ZERO + digits.length) + digits
+
+/** Sorts names as people do: Kepler-2 before Kepler-10, whatever the case. Names hold no tab. */
+export function* sortNames(names) {
+  const keys = yield* mapInSteps(
+    names,
+    (name) => `${name.toLowerCase().replace(/0*(\d+)/g, withLength)}\t${name}`
+  )
+  keys.sort()
+  return yield* mapInSteps(keys, (key) => key.slice(key.lastIndexOf('\t') + 1))
+}
+
+/** Row numbers by rising (1) or falling (-1) value. Ties keep their order; missing ones go last. */
+export function orderBy(values, direction) {
+  const known = []
+  const missing = []
+  values.forEach((value, row) => (value === null ? missing : known).push(row))
+  return known.sort((a, b) => direction * (values[a] - values[b]) || a - b).concat(missing)
+}

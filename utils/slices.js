@@ -1,0 +1,36 @@
+// Long work is written as a generator that yields its progress, from 0 to 1, after each small step.
+
+const SLICE_MS = 8
+
+const nextTurn = () => new Promise((resolve) => setTimeout(resolve))
+
+/** Runs the work in short slices, so that touches and frames get through between them. */
+export async function runInSlices(work, onProgress, pause = nextTurn) {
+  let sliceStart = Date.now()
+  for (;;) {
+    const { done, value } = work.next()
+    if (done) return value
+    if (Date.now() - sliceStart >= SLICE_MS) {
+      onProgress?.(value)
+      await pause()
+      sliceStart = Date.now()
+    }
+  }
+}
+
+export function runAtOnce(work) {
+  for (;;) {
+    const { done, value } = work.next()
+    if (done) return value
+  }
+}
+
+/** Like `items.map`, as work that can be sliced. It reports no progress. */
+export function* mapInSteps(items, convert) {
+  const results = []
+  for (let i = 0; i < items.length; i++) {
+    results.push(convert(items[i], i))
+    if (i % 1000 === 999) yield 0
+  }
+  return results
+}
