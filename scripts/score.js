@@ -1,0 +1,19 @@
+import { planetFromRow } from '../catalogue/planet.js'
+import { rowsByName } from '../catalogue/reply.js'
+import { resolveInputs } from '../habitability/inputs.js'
+import { describeResult } from '../habitability/result.js'
+import { scoreInputs } from '../habitability/score.js'
+import { i18n } from '../localization/i18n.js'
+import { runAtOnce } from '../utils/slices.js'
+import { runCommand } from './command.js'
+import { loadRows } from './standIn/rows.js'
+
+await runCommand(() => {
+  const file = process.argv[2]
+  if (!file) throw new Error('Usage: npm run -s score -- FILE, a JSON array of archive rows')
+  const rows = runAtOnce(rowsByName(loadRows(file))).values()
+  const results = [...rows]
+    .map(planetFromRow)
+    .map((planet) => describeResult(planet, scoreInputs(resolveInputs(planet)), i18n.t))
+  console.log(JSON.stringify(results, null, 2))
+})
