@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { planetCount } from '../../localization/phrases.js'
+import { Body } from '../Typography.js'
+import { HabitableToggle } from './HabitableToggle.js'
+import { MethodChips } from './MethodChips.js'
+import { SortChoice } from './SortChoice.js'
+
+const FILTERS = (
+  <>
+    <MethodChips />
+    <HabitableToggle />
+  </>
+)
+const SORT = <SortChoice />
+
+/** Heads the list and scrolls away with it, which leaves room for rows on a small phone. */
+export function ListControls({ count }) {
+  const { t } = useTranslation()
+  return (
+    <View className='pt-2'>
+      {FILTERS}
+      <View className='flex-row flex-wrap items-center justify-between gap-x-2 pl-4 pr-2.5'>
+        <Body aria-live='polite' className='text-sm font-semibold'>
+          {planetCount(count, t)}
+        </Body>
+        {SORT}
+      </View>
+    </View>
+  )
+}

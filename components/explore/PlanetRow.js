@@ -1,0 +1,51 @@
+import { memo } from 'react'
+import { Pressable, Text, View } from 'react-native'
+
+import { summaryAt } from '../../catalogue/list.js'
+import { formatLightYears } from '../../utils/format.js'
+import { PlanetDot } from '../PlanetDot.js'
+import { ScoreBadge } from '../ScoreBadge.js'
+
+const joined = (parts, separator) => parts.filter(Boolean).join(separator)
+
+function wordRow(planet, showsYear, t) {
+  const { name, hostName, discoveryMethod, distanceLy, total, verdict } = planet
+  const origin = joined([hostName, discoveryMethod, showsYear && planet.discoveryYear], ' · ')
+  const figure = distanceLy === null ? null : formatLightYears(distanceLy)
+  const spoken = [
+    name,
+    origin,
+    total !== null && t('row.score', { total }),
+    t(`habitability:classes.${verdict}`),
+    figure && t('properties:units.lightYears', { figure }),
+  ]
+  return {
+    origin,
+    distance: figure ? t('row.lightYears', { figure }) : t('properties:missing'),
+    spoken: joined(spoken, ', '),
+  }
+}
+
+export const PlanetRow = memo(function PlanetRow({ list, row, showsYear, onOpen, t }) {
+  const planet = summaryAt(list, row)
+  const { origin, distance, spoken } = wordRow(planet, showsYear, t)
+  return (
+    <Pressable
+      role='button'
+      aria-label={spoken}
+      testID='planet-row'
+      onPress={() => onOpen(planet.name)}
+      className='mx-4 mb-1.5 flex-row items-center gap-3 rounded-lg bg-panel/70 px-3 py-2.5 active:opacity-60'
+    >
+      <PlanetDot color={planet.baseColor} hasRings={planet.rings} />
+      <View className='flex-1 gap-0.5'>
+        <Text className='type-heading'>{planet.name}</Text>
+        <Text className='type-caption'>{origin}</Text>
+      </View>
+      <View className='items-end gap-0.5'>
+        <ScoreBadge total={planet.total} verdict={planet.verdict} />
+        <Text className='type-caption'>{distance}</Text>
+      </View>
+    </Pressable>
+  )
+})

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next'
+import { TextInput, View } from 'react-native'
+
+import { clearSearch, searchNow, typeSearch, useFilters } from '../../state/filters.js'
+import { colors } from '../../utils/theme.js'
+import { Icon } from '../Icon.js'
+import { IconButton } from '../IconButton.js'
+
+export function SearchField() {
+  const { t } = useTranslation()
+  const typed = useFilters((state) => state.typed)
+  return (
+    <View className='mx-4 mb-3 flex-row items-center rounded-lg bg-white/10'>
+      <View className='pointer-events-none absolute left-3'>
+        <Icon name='search' size={18} color={colors.caption} />
+      </View>
+      <TextInput
+        role='searchbox'
+        aria-label={t('explore.search')}
+        placeholder={t('explore.search')}
+        placeholderTextColor={colors.caption}
+        value={typed}
+        onChangeText={typeSearch}
+        onSubmitEditing={searchNow}
+        autoCapitalize='none'
+        autoComplete='off'
+        autoCorrect={false}
+        enterKeyHint='search'
+        keyboardAppearance='dark'
+        className='min-h-11 min-w-0 flex-1 rounded-lg py-2 pl-10 pr-3 text-[1rem] text-white'
+      />
+      {typed !== '' && (
+        <IconButton
+          icon='close-circle'
+          color={colors.caption}
+          label={t('explore.clearSearch')}
+          onPress={clearSearch}
+        />
+      )}
+    </View>
+  )
+}

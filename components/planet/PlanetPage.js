@@ -1,0 +1,39 @@
+import { useDeferredValue, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+
+import { PlanetGlobe } from '../globe/PlanetGlobe.js'
+import { HabitabilityCard } from '../habitability/HabitabilityCard.js'
+import { Notice } from '../Notice.js'
+import { NotePanel } from './NotePanel.js'
+import { PropertySheet } from './PropertySheet.js'
+
+export function PlanetPage({ details, bottom, onExpand }) {
+  const { t } = useTranslation()
+  const { planet, score, visual } = details
+  const globeHeight = useRef(Infinity)
+  const [isGlobeInView, setGlobeInView] = useState(true)
+  // The sheet starts below the fold, so the first paint does not wait for it.
+  const sheetPlanet = useDeferredValue(planet, null)
+
+  return (
+    <ScrollView
+      testID='planet-page'
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) =>
+        setGlobeInView(nativeEvent.contentOffset.y < globeHeight.current)
+      }
+      contentContainerStyle={{ paddingBottom: bottom + 16 }}
+    >
+      <View onLayout={({ nativeEvent }) => (globeHeight.current = nativeEvent.layout.height)}>
+        <PlanetGlobe planet={planet} visual={visual} isActive={isGlobeInView} onExpand={onExpand} />
+      </View>
+      <View className='gap-3 px-4 pt-3'>
+        {planet.extra.disputed === 1 && <Notice text={t('planet.disputed')} />}
+        <NotePanel name={planet.name} />
+        <HabitabilityCard planet={planet} score={score} />
+        {sheetPlanet && <PropertySheet planet={sheetPlanet} />}
+      </View>
+    </ScrollView>
+  )
+}

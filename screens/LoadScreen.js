@@ -1,0 +1,47 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { describeFailure } from '../catalogue/CatalogueError.js'
+import { Button } from '../components/Button.js'
+import { Message } from '../components/Message.js'
+import { ProgressBar } from '../components/ProgressBar.js'
+import { Splash } from '../components/Splash.js'
+import { useCatalogue } from '../state/catalogue.js'
+import { useDownload } from '../state/useDownload.js'
+
+const HEADLINES = { storage: 'load.noRoom', damaged: 'load.damaged' }
+
+function Downloading() {
+  const { t } = useTranslation()
+  const progress = useCatalogue((state) => state.progress)
+  return (
+    <Message text={t('load.downloading')} detail={t('load.once')}>
+      <View className='w-full max-w-[280px]'>
+        <ProgressBar value={progress} label={t('load.downloading')} />
+      </View>
+    </Message>
+  )
+}
+
+function Failure({ error, onRetry }) {
+  const { t } = useTranslation()
+  const action = error.reason === 'damaged' ? 'load.downloadAgain' : 'retry'
+  return (
+    <Message text={t(HEADLINES[error.reason] ?? 'load.connect')} detail={describeFailure(error, t)}>
+      <Button label={t(action)} icon='refresh' variant='primary' onPress={onRetry} />
+    </Message>
+  )
+}
+
+export function LoadScreen() {
+  const { status, lastError, start } = useDownload()
+  const damage = useCatalogue((state) => state.damage)
+  const isFirstLaunch = status === 'empty' && damage === null
+  useEffect(() => {
+    if (isFirstLaunch) start()
+  }, [isFirstLaunch, start])
+
+  const error = status === 'loading' ? null : (lastError ?? damage)
+  return <Splash>{error ? <Failure error={error} onRetry={start} /> : <Downloading />}</Splash>
+}

@@ -1,0 +1,38 @@
+import debounce from 'lodash/debounce'
+import { create } from 'zustand'
+
+const UNFILTERED = { typed: '', search: '', methods: [], habitableOnly: false }
+
+/** Kept for the session and never stored. `search` follows `typed` after a pause in typing. */
+export const useFilters = create(() => ({ ...UNFILTERED, sort: 'name' }))
+
+const searchSoon = debounce((search) => useFilters.setState({ search }), 250)
+
+export function typeSearch(typed) {
+  useFilters.setState({ typed })
+  searchSoon(typed)
+}
+
+export const searchNow = () => searchSoon.flush()
+
+export function clearSearch() {
+  typeSearch('')
+  searchNow()
+}
+
+export function toggleMethod(method) {
+  useFilters.setState(({ methods }) => ({
+    methods: methods.includes(method) ? methods.filter((m) => m !== method) : [...methods, method],
+  }))
+}
+
+export function toggleHabitableOnly() {
+  useFilters.setState(({ habitableOnly }) => ({ habitableOnly: !habitableOnly }))
+}
+
+export const sortBy = (sort) => useFilters.setState({ sort })
+
+export function clearFilters() {
+  searchSoon.cancel()
+  useFilters.setState(UNFILTERED)
+}

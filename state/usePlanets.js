@@ -1,0 +1,49 @@
+import { useMemo } from 'react'
+import { useShallow } from 'zustand/react/shallow'
+
+import { detailsAt } from '../catalogue/details.js'
+import { rowOf, summaryAt } from '../catalogue/list.js'
+import { selectRows } from '../catalogue/query.js'
+import { useCatalogue } from './catalogue.js'
+import { useFilters } from './filters.js'
+
+const pickQuery = ({ search, methods, habitableOnly, sort }) => ({
+  search,
+  methods,
+  habitableOnly,
+  sort,
+})
+
+export const useCatalogueMeta = () => useCatalogue((state) => state.meta)
+export const useMethods = () => useCatalogue((state) => state.list.methods)
+
+/** The rows that pass the session's query. */
+export function useSelection() {
+  const list = useCatalogue((state) => state.list)
+  const query = useFilters(useShallow(pickQuery))
+  const rows = useMemo(() => selectRows(list, query), [list, query])
+  return { list, query, rows }
+}
+
+function useRow(name) {
+  const list = useCatalogue((state) => state.list)
+  return useMemo(() => ({ list, row: rowOf(list, name) }), [list, name])
+}
+
+/** Null if the planet has left the catalogue. */
+export function usePlanetSummary(name) {
+  const { list, row } = useRow(name)
+  return row === -1 ? null : summaryAt(list, row)
+}
+
+/** `details` is null for a planet that is gone, and for a moment after launch. */
+export function usePlanet(name) {
+  const { row } = useRow(name)
+  const table = useCatalogue((state) => state.table)
+  const isGone = row === -1
+  const details = useMemo(
+    () => (table && !isGone ? detailsAt(table, row) : null),
+    [table, row, isGone]
+  )
+  return { isGone, details }
+}
