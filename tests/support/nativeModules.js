@@ -11,3 +11,23 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(60),
   }
 })
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('./storageDouble.js').createStorage()
+)
+
+jest.mock('react-native-safe-area-context', () => {
+  const insets = { top: 47, bottom: 34, left: 0, right: 0 }
+  const frame = { x: 0, y: 0, width: 390, height: 844 }
+  return {
+    ...jest.requireActual('react-native-safe-area-context'),
+    initialWindowMetrics: { insets, frame },
+  }
+})
+
+jest.mock('expo-gl', () => ({ GLView: 'GLView' }))
+
+global.XMLHttpRequest = require('./fakeArchive.js').FakeRequest
+
+// Hermes lacks it, so plurals must work without it.
+delete Intl.PluralRules

@@ -1,0 +1,27 @@
+import { test as base, expect } from '@playwright/test'
+
+import { createArchive } from '../../../scripts/standIn/archive.js'
+import { SAMPLE_ROWS } from '../../../scripts/standIn/samplePlanets.js'
+import { serve } from '../../../scripts/standIn/server.js'
+import { driveApp } from './app.js'
+import { createTouch } from './touch.js'
+
+export { expect }
+
+/**
+ * Each test gets its own server. `archive` starts with the sample planets: set its `rows` or
+ * `failure` before `app.launch()`. An uncaught error in the page fails the test.
+ */
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern
+  archive: ({}, provide) => provide(createArchive({ rows: SAMPLE_ROWS })),
+  touch: async ({ page }, provide) => provide(await createTouch(page)),
+  async app({ page, archive }, provide) {
+    const server = await serve(archive, { webBuild: process.env.WEB_BUILD ?? 'dist' })
+    const errors = []
+    page.on('pageerror', (error) => errors.push(error.message))
+    await provide(driveApp(page, server.origin))
+    server.close()
+    expect(errors).toEqual([])
+  },
+})
