@@ -4,6 +4,7 @@ import { gatherEvidence } from './explain/evidence.js'
 import { wordInsights } from './explain/insights.js'
 import { READING_OF, wordEstimates } from './explain/readings.js'
 import { FACTOR_FIELDS } from './explain/standings.js'
+import { HABITABLE_TOTAL } from './scorer.js'
 import { habitableZone, placeInZone } from './zone.js'
 
 function describeBars(evidence, score, t) {
@@ -35,6 +36,7 @@ export function explainScore(planet, score, t) {
     insights: wordInsights(evidence, t),
     bars: describeBars(evidence, score, t),
     zone: describeZone(evidence),
+    isHeldBack: score.total >= HABITABLE_TOTAL && score.verdict !== 'temperate',
     estimates: score.total === null ? [] : wordEstimates(evidence, t),
   }
 }

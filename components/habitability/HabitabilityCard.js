@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { explainScore } from '../../habitability/explanation.js'
 import { IS_FALLBACK } from '../../habitability/score.js'
+import { HABITABLE_FACTOR } from '../../habitability/scorer.js'
 import { Panel } from '../Panel.js'
 import { Caption } from '../Typography.js'
 import { EstimateNote } from './EstimateNote.js'
@@ -17,7 +18,7 @@ const Rule = () => <View className='my-1 h-[1px] bg-white/10' />
 /** A planet's score and the reasons for it. `score` is the record that scoreInputs gives. */
 export function HabitabilityCard({ planet, score }) {
   const { t } = useTranslation('habitability')
-  const { insights, bars, zone, estimates } = useMemo(
+  const { insights, bars, zone, isHeldBack, estimates } = useMemo(
     () => explainScore(planet, score, t),
     [planet, score, t]
   )
@@ -29,6 +30,7 @@ export function HabitabilityCard({ planet, score }) {
         verdict={score.verdict}
         isEstimated={estimates.length > 0}
       />
+      {isHeldBack && <Caption>{t('total.heldBack', { needed: 100 * HABITABLE_FACTOR })}</Caption>}
       <InsightList insights={insights} />
       <Rule />
       {bars.map((bar) => (

@@ -26,12 +26,13 @@ function figureUsed(planet, field, used) {
 export function gatherEvidence(planet) {
   const inputs = resolveInputs(planet)
   const isRadiusGuessed = inputs.radius !== null && inputs.radius !== planet.radiusEarth
+  const isMassUsable = planet.massEarth !== null && caveatsOf(planet, 'massEarth').limit === 0
   return {
     planet,
     inputs,
     light: figureUsed(planet, 'insolationEarth', inputs.starlight),
     radius: figureUsed(planet, 'radiusEarth', inputs.radius),
-    mass: figureUsed(planet, 'massEarth', inputs.mass),
+    mass: isMassUsable ? listed(planet, 'massEarth') : estimated(inputs.mass),
     sizeByMass: isRadiusGuessed ? listed(planet, 'massEarth') : null,
     isScoredByTemperature: inputs.insolation === null && inputs.eqTempK !== null,
   }

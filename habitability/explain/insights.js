@@ -1,4 +1,3 @@
-import maxBy from 'lodash/maxBy.js'
 import minBy from 'lodash/minBy.js'
 import upperFirst from 'lodash/upperFirst.js'
 
@@ -20,9 +19,9 @@ function withUnknowns(standings) {
   return [...standings, ...DECIDING_FACTORS.filter(isUnknown).map(unknown)]
 }
 
-/** A factor that keeps a planet out of the top class outranks a lower bar that does not. */
+/** A factor that can keep a planet out of the top class outranks a lower bar that cannot. */
 function findWeakest(standings) {
-  const barriers = standings.filter((one) => isDeciding(one) && one.strength < HABITABLE_FACTOR)
+  const barriers = standings.filter((one) => isDeciding(one) && one.strength <= HABITABLE_FACTOR)
   return minBy(barriers.length > 0 ? barriers : standings, 'strength')
 }
 
@@ -38,12 +37,16 @@ function wordHeadline(standings, { planet }, t) {
     return sentence('and', ...standings.filter(isDeciding).map((one) => clause('asset', one)))
   }
   const others = standings.filter((one) => one !== weakest)
-  const strongest = maxBy(
-    others.filter(({ isAsset }) => isAsset),
-    'bar'
+  const drawback = clause('drawback', weakest)
+  // Every asset has a bar that is all but full, so the one that matters most is the strongest.
+  const strongest = others.find(({ isAsset }) => isAsset)
+  if (strongest) return sentence('but', clause('asset', strongest), drawback)
+  // Deep gas only repeats that the planet is too large.
+  const nextWeakest = findWeakest(
+    others.filter((one) => one.strength < GOOD && one.kind !== 'deep')
   )
-  if (strongest) return sentence('but', clause('asset', strongest), clause('drawback', weakest))
-  return sentence('and', clause('drawback', weakest), clause('drawback', findWeakest(others)))
+  if (!nextWeakest) return sentence('alone', drawback)
+  return sentence('and', drawback, clause('drawback', nextWeakest))
 }
 
 /** The figures that the templates of a deciding factor can quote. */

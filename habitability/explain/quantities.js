@@ -33,7 +33,7 @@ export function wordTemperature(kelvin, t) {
 /** A number and its unit, in the plural form that the rounded number takes. */
 export function wordCount(unit, value, t) {
   const count = Number(value.toPrecision(2))
-  return t(`habitability:units.${unit}`, { count, value: roughly(value) })
+  return t(`habitability:units.${unit}`, { count, value: formatSignificant(value, 2) })
 }
 
 export function wordAge(gigayears, t) {

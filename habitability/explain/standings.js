@@ -1,12 +1,12 @@
 import {
   ESCAPE_RANGE,
   escapeSpeed,
+  LIGHT_RANGE,
   orbitSteadiness,
   plateau,
   RADIUS_RANGE,
   STAR_RANGE,
   TEMPERATURE_RANGE,
-  YOUNG_BELOW_GYR,
 } from '../factors.js'
 import { temperatureK, temperatureUnder } from '../inputs.js'
 import { HABITABLE_FACTOR } from '../scorer.js'
@@ -17,7 +17,7 @@ export const GOOD = 0.9
 
 // The temperature bar is a rule of thumb for any star, while the total goes by this star's own
 // zone. These caps let the words follow the total where a full bar would mislead.
-const STRENGTH_AT_EDGE = 0.6
+const STRENGTH_AT_EDGE = HABITABLE_FACTOR
 const STRENGTH_OUTSIDE = 0.3
 
 const MILD_ENOUGH = 0.75
@@ -27,7 +27,9 @@ const CONFLICT_RATIO = 1.2
 
 const GAS_GIANT_ABOVE = 6
 const SUNLIKE_FROM_K = 5200
-const RED_DWARF = { coolestK: 2300, widestSuns: 1 }
+const COOLEST_RED_DWARF_K = 2300
+/** In Suns. A star that has swollen into a giant has a mild surface, but is no steady host. */
+const GIANT_STAR_ABOVE = 3
 
 function climateOf(kelvin) {
   if (kelvin >= TEMPERATURE_RANGE.ceiling) return 'hot'
@@ -35,35 +37,36 @@ function climateOf(kelvin) {
 }
 
 /** Whether the listed temperature and the starlight disagree by enough to change the story. */
-function findConflict({ inputs: { eqTempK, starlight }, isScoredByTemperature }) {
-  if (eqTempK === null || starlight === null) return null
+function isInConflict({ inputs: { eqTempK, starlight }, isScoredByTemperature }, bar) {
+  if (eqTempK === null || starlight === null) return false
   const litK = temperatureUnder(starlight)
-  if (Math.max(eqTempK / litK, litK / eqTempK) < CONFLICT_RATIO) return null
+  if (Math.max(eqTempK / litK, litK / eqTempK) < CONFLICT_RATIO) return false
   const climate = climateOf(eqTempK)
-  const matters = climate !== climateOf(litK) || (isScoredByTemperature && climate === 'mild')
-  if (!matters) return null
-  return eqTempK > litK ? 'hotterThanLit' : 'colderThanLit'
+  const isHotEitherWay = bar === 0 && starlight >= LIGHT_RANGE.ceiling && climate !== 'frozen'
+  if (isHotEitherWay) return false
+  return climate !== climateOf(litK) || (isScoredByTemperature && climate === 'mild')
 }
 
-function extremeClimate(inputs) {
-  const kelvin = inputs.insolation === null ? inputs.eqTempK : temperatureUnder(inputs.insolation)
+function extremeClimate(kelvin) {
   if (kelvin < TEMPERATURE_RANGE.low) return 'frozen'
-  return temperatureK(inputs) > MELTS_ROCK_K ? 'molten' : 'hot'
+  return kelvin > MELTS_ROCK_K ? 'molten' : 'hot'
 }
 
 function temperatureStanding(evidence, bar) {
-  const { inputs } = evidence
+  const { inputs, isScoredByTemperature } = evidence
   const outside = (kind) => ({ kind, strength: Math.min(bar, STRENGTH_OUTSIDE) })
-  const conflict = findConflict(evidence)
-  if (conflict) return outside(conflict)
-  if (bar === 0) return outside(extremeClimate(inputs))
+  if (isInConflict(evidence, bar)) {
+    return outside(climateOf(inputs.eqTempK) === 'hot' ? 'listedHot' : 'conflicting')
+  }
+  const kelvin = isScoredByTemperature ? inputs.eqTempK : temperatureUnder(inputs.insolation)
+  if (bar === 0) return outside(extremeClimate(kelvin))
 
   const place = placeInZone(inputs.starlight, habitableZone(inputs.starTeffK))
   if (place === 'tooWarm' || place === 'tooCold') return outside(place)
   if (place === 'inZone' && bar >= MILD_ENOUGH) {
     return { kind: place, strength: Math.max(bar, GOOD), isAsset: true }
   }
-  const nearerEdge = temperatureK(inputs) < TEMPERATURE_RANGE.high ? 'coldEdge' : 'warmEdge'
+  const nearerEdge = kelvin < TEMPERATURE_RANGE.high ? 'coldEdge' : 'warmEdge'
   return {
     kind: place === 'inZone' ? nearerEdge : place,
     strength: Math.min(bar, STRENGTH_AT_EDGE),
@@ -87,20 +90,27 @@ function atmosphereKind({ inputs }, bar) {
   return speed < ESCAPE_RANGE.low ? 'thin' : 'crushing'
 }
 
-function starKind({ planet: { starTeffK, starAgeGyr, starRadiusSun } }, bar) {
+/** Gravity is no promise of air on a planet that its star is baking. */
+const isScorched = (inputs) => (temperatureK(inputs) ?? 0) >= TEMPERATURE_RANGE.ceiling
+
+const isGiantStar = ({ starRadiusSun }) => (starRadiusSun ?? 0) > GIANT_STAR_ABOVE
+
+function starKind({ planet }, bar) {
+  const { starTeffK } = planet
   if (bar >= GOOD) return starTeffK >= SUNLIKE_FROM_K ? 'sunlike' : 'mild'
   if (starTeffK > STAR_RANGE.high && plateau(starTeffK, STAR_RANGE) < GOOD) return 'hot'
+  // Between these temperatures only youth can lower the bar.
   if (starTeffK >= STAR_RANGE.low) return 'young'
-  const isDwarf = starTeffK >= RED_DWARF.coolestK && (starRadiusSun ?? 0) < RED_DWARF.widestSuns
-  if (isDwarf) return 'redDwarf'
-  return starAgeGyr !== null && starAgeGyr < YOUNG_BELOW_GYR ? 'young' : 'cool'
+  return starTeffK < COOLEST_RED_DWARF_K || isGiantStar(planet) ? 'cool' : 'redDwarf'
 }
 
-const plainStanding = (kindOf) => (evidence, bar) => ({
-  kind: kindOf(evidence, bar),
-  strength: bar,
-  isAsset: bar >= GOOD,
-})
+const plainStanding =
+  (kindOf, mayPraise = () => true) =>
+  (evidence, bar) => ({
+    kind: kindOf(evidence, bar),
+    strength: bar,
+    isAsset: bar >= GOOD && mayPraise(evidence),
+  })
 
 /** The factors in order of importance, each with the field of a score that holds it. */
 export const FACTOR_FIELDS = {
@@ -113,8 +123,8 @@ export const FACTOR_FIELDS = {
 const STANDING_OF = {
   temperature: temperatureStanding,
   size: plainStanding(sizeKind),
-  atmosphere: plainStanding(atmosphereKind),
-  star: plainStanding(starKind),
+  atmosphere: plainStanding(atmosphereKind, ({ inputs }) => !isScorched(inputs)),
+  star: plainStanding(starKind, ({ planet }) => !isGiantStar(planet)),
 }
 
 /**

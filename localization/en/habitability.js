@@ -14,6 +14,8 @@ export default {
     spoken_estimated: 'Habitability score {{total}} out of 100: {{className}}. Rests on estimates',
     spokenUnknown: 'No habitability score: {{className}}',
     isEstimated: 'Rests on estimates',
+    heldBack:
+      'Despite its score it is not “$t(habitability:classes.temperate)”, which also takes {{needed}} or more for both temperature and size.',
   },
   factors: {
     temperature: 'Temperature',
@@ -81,8 +83,8 @@ export default {
     tiny: 'less than a millionth of',
     vast: 'over a million times',
     estimated: 'an estimated {{amount}}',
-    atLeast: 'at least {{amount}}',
-    atMost: 'at most {{amount}}',
+    atLeast: 'more than {{amount}}',
+    atMost: 'less than {{amount}}',
   },
   units: {
     kelvin: '{{value}}\u00a0K',

@@ -1,10 +1,13 @@
 const IN_ZONE = 'sits in its star’s habitable zone'
+const FIGURES_DISAGREE =
+  'It gets {{amount}} the light Earth does, yet its listed temperature is {{temperature}}.'
 
 // An `asset` or a `drawback` is a clause of the headline. A `detail` is a whole sentence.
 export default {
   headline: {
     but: '{{first}} but {{second}}.',
     and: '{{first}} and {{second}}.',
+    alone: '{{first}}.',
   },
   figures: {
     light: 'It gets {{amount}} the light Earth does',
@@ -28,13 +31,13 @@ export default {
       detail: '{{warmth}}, so only a thick greenhouse atmosphere could keep it from freezing.',
     },
     tooWarm: {
-      drawback: 'orbits closer in than the habitable zone',
+      drawback: 'lies closer in than the habitable zone',
       detail: '{{warmth}}, so any ocean would probably evaporate.',
       detail_fullBar:
         '{{warmth}}: mild by the temperature bar’s rule of thumb, but too warm for this star’s own zone.',
     },
     tooCold: {
-      drawback: 'orbits beyond the habitable zone',
+      drawback: 'lies beyond the habitable zone',
       detail: '{{warmth}}, so any ocean would probably freeze over.',
       detail_fullBar:
         '{{warmth}}: mild by the temperature bar’s rule of thumb, but too cold for this star’s own zone.',
@@ -51,16 +54,8 @@ export default {
       drawback: 'is far too cold for liquid water',
       detail: '{{warmth}}, so any water there is ice.',
     },
-    hotterThanLit: {
-      drawback: 'is listed as hotter than its starlight explains',
-      detail:
-        'It gets {{amount}} the light Earth does, yet its listed temperature is {{temperature}}.',
-    },
-    colderThanLit: {
-      drawback: 'is listed as colder than its starlight suggests',
-      detail:
-        'It gets {{amount}} the light Earth does, yet its listed temperature is only {{temperature}}.',
-    },
+    listedHot: { drawback: 'is listed as too hot for liquid water', detail: FIGURES_DISAGREE },
+    conflicting: { drawback: 'has conflicting figures for its warmth', detail: FIGURES_DISAGREE },
     unknown: { drawback: 'has no known temperature' },
   },
   size: {
@@ -95,10 +90,9 @@ export default {
     thin: { drawback: 'may have too little gravity to keep its air' },
     crushing: { drawback: 'may be heavy enough to hold a crushing atmosphere' },
     eccentric: { drawback: 'follows a stretched orbit that would swing its climate' },
-    deep: { drawback: 'is likely buried under deep gas' },
   },
   star: {
-    sunlike: { asset: 'orbits a star about as hot as the Sun' },
+    sunlike: { asset: 'orbits a Sun-like star' },
     mild: { asset: 'orbits a mild orange star' },
     redDwarf: { drawback: 'orbits a red dwarf, a kind of star prone to flares' },
     cool: { drawback: 'orbits a star far cooler than the Sun' },
