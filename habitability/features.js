@@ -21,19 +21,13 @@ export const SCALES = {
   starTeffK: linear(COOLEST_FITTED_K, SUN_TEFF_K, HOTTEST_FITTED_K, 2000),
   eqTempK: logarithmic(50, 250, 1500, 0.25),
   radius: logarithmic(0.1, 1.2, 20, 0.3),
-  mass: logarithmic(0.01, 5, 5000, 3),
-  eccentricity: linear(0, 0.1, 1, 0.3),
-  starAgeGyr: linear(0, 4.5, 14, 4),
   temperatureScore: FACTOR,
   sizeScore: FACTOR,
   atmosphereScore: FACTOR,
   stellarScore: FACTOR,
 }
 
-export const FEATURE_NAMES = [
-  ...Object.keys(SCALES).flatMap((name) => [name, `${name}Missing`]),
-  'isStarlightRough',
-]
+export const FEATURE_NAMES = Object.keys(SCALES).flatMap((name) => [name, `${name}Missing`])
 
 function writerOf(name) {
   const { lowest, typical, highest, step, isLog } = SCALES[name]
@@ -47,7 +41,6 @@ function writerOf(name) {
 }
 
 const write = Object.fromEntries(Object.keys(SCALES).map((name) => [name, writerOf(name)]))
-const ROUGH_SLOT = FEATURE_NAMES.indexOf('isStarlightRough')
 
 /** Fills `features` in the order of FEATURE_NAMES. It runs for every planet, so it has no loop. */
 export function writeFeatures(features, inputs, factors) {
@@ -55,13 +48,9 @@ export function writeFeatures(features, inputs, factors) {
   write.starTeffK(features, inputs.starTeffK)
   write.eqTempK(features, inputs.eqTempK)
   write.radius(features, inputs.radius)
-  write.mass(features, inputs.mass)
-  write.eccentricity(features, inputs.eccentricity)
-  write.starAgeGyr(features, inputs.starAgeGyr)
   write.temperatureScore(features, factors.temperatureScore)
   write.sizeScore(features, factors.sizeScore)
   write.atmosphereScore(features, factors.atmosphereScore)
   write.stellarScore(features, factors.stellarScore)
-  features[ROUGH_SLOT] = inputs.isStarlightRough ? 1 : 0
   return features
 }

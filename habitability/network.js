@@ -1,59 +1,62 @@
+import mapValues from 'lodash/mapValues.js'
+
 import { FEATURE_NAMES, writeFeatures } from './features.js'
 
-const flagged = (...names) => names.flatMap((name) => [name, `${name}Missing`])
+/** Each branch reads two values, each with the flag that says it is missing. */
+const branch = (first, second, units) => ({
+  features: [first, second].flatMap((name) => [name, `${name}Missing`]),
+  units,
+})
 
 /**
- * The classifier is a product of four small networks, each answering one question from the
- * features that bear on it. A giant therefore scores nothing however mild its orbit, and no
- * network has to learn that.
+ * The classifier is a product of small networks, each answering one question. A giant therefore
+ * scores nothing however mild its orbit, and no network has to learn that.
  */
 export const BRANCHES = {
-  zone: {
-    features: [...flagged('starlight'), 'isStarlightRough', 'starTeffK', 'temperatureScore'],
-    units: 12,
-  },
-  climate: { features: flagged('eqTempK'), units: 3 },
-  surface: { features: [...flagged('radius'), 'sizeScore'], units: 4 },
-  setting: {
-    features: flagged('atmosphereScore', 'stellarScore', 'mass', 'eccentricity', 'starAgeGyr'),
-    units: 2,
-  },
+  zone: branch('starlight', 'starTeffK', 10),
+  roughZone: branch('starlight', 'starTeffK', 10),
+  climate: branch('eqTempK', 'temperatureScore', 6),
+  surface: branch('radius', 'sizeScore', 4),
+  setting: branch('atmosphereScore', 'stellarScore', 3),
 }
+
+/** A unit has a bias, a weight for each of the four features, and an output weight. */
+export const UNIT_SIZE = 6
 
 // No trained weight comes near this, and below it no sum can overflow.
 const LARGEST_WEIGHT = 1000
 
-/** Each hidden unit has a bias, a weight for each feature and an output weight. One bias leads. */
-export const weightCount = ({ features, units }) => 1 + units * (features.length + 2)
-
 export const slotsOf = ({ features }) => features.map((name) => FEATURE_NAMES.indexOf(name))
-
-/** A smooth ramp: near 0 below zero and near 2x above. It needs no exponential. */
-export const ramp = (x) => x + Math.sqrt(x * x + 1)
 
 export const sigmoid = (logit) => 1 / (1 + Math.exp(-logit))
 
-/** One branch's answer, as log-odds. */
+/**
+ * One branch's answer, as log-odds. `weights` holds the output's bias and then each unit. A unit
+ * gives the square of its sum, or nothing below zero: smooth, and cheap. The sum is written out
+ * because Hermes has no compiler to unroll a loop.
+ */
 export function branchLogit(weights, slots, features) {
-  const weightTotal = weights.length
-  const slotTotal = slots.length
+  const first = features[slots[0]]
+  const isFirstMissing = features[slots[1]]
+  const second = features[slots[2]]
+  const isSecondMissing = features[slots[3]]
   let logit = weights[0]
-  let next = 1
-  while (next < weightTotal) {
-    let sum = weights[next++]
-    for (let i = 0; i < slotTotal; i++) sum += weights[next++] * features[slots[i]]
-    logit += weights[next++] * ramp(sum)
+  for (let unit = 1, end = weights.length; unit < end; unit += UNIT_SIZE) {
+    let sum = weights[unit] + weights[unit + 1] * first + weights[unit + 3] * second
+    if (isFirstMissing) sum += weights[unit + 2]
+    if (isSecondMissing) sum += weights[unit + 4]
+    if (sum > 0) logit += weights[unit + 5] * sum * sum
   }
   return logit
 }
 
 const isWeight = (value) => typeof value === 'number' && Math.abs(value) < LARGEST_WEIGHT
 
-function fits(stored, branch) {
+function fits(stored, { features, units }) {
   return (
-    JSON.stringify(stored?.features) === JSON.stringify(branch.features) &&
+    JSON.stringify(stored?.features) === JSON.stringify(features) &&
     Array.isArray(stored.weights) &&
-    stored.weights.length === weightCount(branch) &&
+    stored.weights.length === 1 + units * UNIT_SIZE &&
     stored.weights.every(isWeight)
   )
 }
@@ -63,18 +66,16 @@ function fits(stored, branch) {
  * 0 and 1. Gives null unless the weights are whole and were trained for these features.
  */
 export function loadNetwork(stored) {
-  const names = Object.keys(BRANCHES)
-  if (!names.every((name) => fits(stored?.[name], BRANCHES[name]))) return null
+  if (!Object.keys(BRANCHES).every((name) => fits(stored?.[name], BRANCHES[name]))) return null
 
-  const weights = names.map((name) => stored[name].weights)
-  const slots = names.map((name) => slotsOf(BRANCHES[name]))
   const features = new Float64Array(FEATURE_NAMES.length)
+  const { zone, roughZone, climate, surface, setting } = mapValues(BRANCHES, (shape, name) => {
+    const { weights } = stored[name]
+    const slots = slotsOf(shape)
+    return () => sigmoid(branchLogit(weights, slots, features))
+  })
   return (inputs, factors) => {
     writeFeatures(features, inputs, factors)
-    let output = 1
-    for (let i = 0; i < weights.length; i++) {
-      output *= sigmoid(branchLogit(weights[i], slots[i], features))
-    }
-    return output
+    return (inputs.isStarlightRough ? roughZone() : zone()) * climate() * surface() * setting()
   }
 }

@@ -1,58 +1,100 @@
-import { branchLogit, ramp, sigmoid, slotsOf, weightCount } from '../../habitability/network.js'
+import minBy from 'lodash/minBy.js'
+import times from 'lodash/times.js'
 
-const BATCH_SIZE = 32
-const FIRST_RATE = 0.02
-const ADAM = { meanDecay: 0.9, squareDecay: 0.999, epsilon: 1e-8 }
+import { branchLogit, sigmoid, slotsOf, UNIT_SIZE } from '../../habitability/network.js'
+import { solvePositiveDefinite } from './solve.js'
 
-/** Adds one example's share of the cross-entropy gradient. The layout is branchLogit's. */
-function addGradient(gradient, weights, slots, { features, label }) {
-  const error = sigmoid(branchLogit(weights, slots, features)) - label
-  gradient[0] += error
-  for (let bias = 1; bias < weights.length; bias += slots.length + 2) {
-    const output = bias + slots.length + 1
+/** Keeps weights that the labels leave free near zero. */
+const WEIGHT_DECAY = 1e-8
+const DAMPING = { first: 0.01, afterGain: 0.5, afterLoss: 4 }
+/** Each start is tried on this share of the examples, and only the best goes on to all of them. */
+const TRIAL_SHARE = 0.15
+
+const softplus = (x) => Math.max(x, 0) + Math.log1p(Math.exp(-Math.abs(x)))
+
+/** Mean cross-entropy against the soft labels, with the weight decay. */
+function lossOf(weights, slots, examples) {
+  let sum = 0
+  for (const { features, label } of examples) {
+    const logit = branchLogit(weights, slots, features)
+    sum += softplus(logit) - label * logit
+  }
+  const squares = weights.reduce((total, weight) => total + weight * weight, 0)
+  return sum / examples.length + (WEIGHT_DECAY * squares) / 2
+}
+
+/** Fills `slopes` with the derivative of branchLogit by each weight. */
+function writeSlopes(slopes, weights, slots, features) {
+  slopes.fill(0)
+  slopes[0] = 1
+  for (let bias = 1; bias < weights.length; bias += UNIT_SIZE) {
+    const output = bias + UNIT_SIZE - 1
     let sum = weights[bias]
     for (let i = 0; i < slots.length; i++) sum += weights[bias + 1 + i] * features[slots[i]]
-    const activation = ramp(sum)
-    const rampSlope = activation / (activation - sum)
-    const unitError = error * weights[output] * rampSlope
-    gradient[output] += error * activation
-    gradient[bias] += unitError
-    for (let i = 0; i < slots.length; i++) gradient[bias + 1 + i] += unitError * features[slots[i]]
+    if (sum <= 0) continue
+    slopes[output] = sum * sum
+    slopes[bias] = 2 * sum * weights[output]
+    for (let i = 0; i < slots.length; i++) slopes[bias + 1 + i] = slopes[bias] * features[slots[i]]
   }
 }
 
-/** Returns a function that moves `weights` one step of Adam down a gradient. */
-function createAdam(weights) {
-  const { meanDecay, squareDecay, epsilon } = ADAM
-  const mean = new Float64Array(weights.length)
-  const square = new Float64Array(weights.length)
-  let meanBias = 1
-  let squareBias = 1
-  return (gradient, rate) => {
-    meanBias *= meanDecay
-    squareBias *= squareDecay
-    for (let i = 0; i < weights.length; i++) {
-      mean[i] += (1 - meanDecay) * (gradient[i] - mean[i])
-      square[i] += (1 - squareDecay) * (gradient[i] * gradient[i] - square[i])
-      const scale = Math.sqrt(square[i] / (1 - squareBias)) + epsilon
-      weights[i] -= (rate * mean[i]) / (1 - meanBias) / scale
+/** The gradient of the loss, and the lower triangle of its Gauss-Newton curvature. */
+function shapeOfLoss(weights, slots, examples) {
+  const size = weights.length
+  const gradient = weights.map((weight) => WEIGHT_DECAY * weight)
+  const curvature = times(size, () => new Float64Array(size))
+  const slopes = new Float64Array(size)
+  for (const { features, label } of examples) {
+    const chance = sigmoid(branchLogit(weights, slots, features))
+    writeSlopes(slopes, weights, slots, features)
+    for (let i = 0; i < size; i++) {
+      if (slopes[i] === 0) continue
+      const share = slopes[i] / examples.length
+      gradient[i] += (chance - label) * share
+      const bend = chance * (1 - chance) * share
+      const row = curvature[i]
+      for (let j = 0; j <= i; j++) row[j] += bend * slopes[j]
     }
   }
+  return { gradient, curvature }
+}
+
+/** Levenberg-Marquardt: Newton's steps, damped more after each one that fails to lower the loss. */
+function descend(start, slots, examples, steps) {
+  let best = { weights: start, loss: lossOf(start, slots, examples) }
+  let shape = shapeOfLoss(start, slots, examples)
+  let damping = DAMPING.first
+  for (let step = 0; step < steps; step++) {
+    const damped = shape.curvature.map((row, i) => row.with(i, row[i] + damping + WEIGHT_DECAY))
+    const move = solvePositiveDefinite(damped, shape.gradient)
+    const weights = best.weights.map((weight, i) => weight - move[i])
+    const loss = lossOf(weights, slots, examples)
+    const isGain = loss < best.loss
+    damping *= isGain ? DAMPING.afterGain : DAMPING.afterLoss
+    if (!isGain) continue
+    best = { weights, loss }
+    shape = shapeOfLoss(weights, slots, examples)
+  }
+  return best
+}
+
+/** Starts each unit with its bend at one of the examples, so that none begins switched off. */
+function drawWeights(units, slots, examples, random) {
+  const drawUnit = () => {
+    const { features } = examples[Math.floor(random() * examples.length)]
+    const weights = slots.map(() => 2 * random() - 1)
+    const bias = -weights.reduce((sum, weight, i) => sum + weight * features[slots[i]], 0)
+    return [bias, ...weights, 0]
+  }
+  return Float64Array.from([0, ...times(units, drawUnit).flat()])
 }
 
 /** Fits one branch to examples, `{ features, label }` each, and returns its weights. */
-export function fitBranch(branch, examples, { steps, random }) {
+export function fitBranch(branch, examples, { starts, steps, random }) {
   const slots = slotsOf(branch)
-  const weights = Float64Array.from({ length: weightCount(branch) }, () => random() - 0.5)
-  const gradient = new Float64Array(weights.length)
-  const descend = createAdam(weights)
-  for (let step = 0; step < steps; step++) {
-    gradient.fill(0)
-    for (let i = 0; i < BATCH_SIZE; i++) {
-      addGradient(gradient, weights, slots, examples[Math.floor(random() * examples.length)])
-    }
-    const remaining = 1 - step / steps
-    descend(gradient, FIRST_RATE * remaining * remaining)
-  }
-  return Array.from(weights)
+  const trialExamples = examples.slice(0, Math.ceil(TRIAL_SHARE * examples.length))
+  const trials = times(starts, () =>
+    descend(drawWeights(branch.units, slots, examples, random), slots, trialExamples, steps)
+  )
+  return Array.from(descend(minBy(trials, 'loss').weights, slots, examples, steps).weights)
 }

@@ -3,13 +3,13 @@ import { habitableZone } from '../../habitability/zone.js'
 // Errors and spreads are standard deviations of a natural logarithm: 0.2 is about 20%.
 const STARLIGHT_ERROR = 0.2
 const ROUGH_STARLIGHT_ERROR = 0.37
-const TEMPERATURE_ERROR = 0.1
+const TEMPERATURE_ERROR = 0.12
 const RADIUS_SPREAD = 0.12
 
 /** What the optimistic zone is worth beside the conservative one. */
 const OPTIMISTIC_WORTH = 0.8
 /** Equilibrium temperatures outside these rule out liquid water, whatever the starlight says. */
-const BEARABLE_K = { lowest: 130, highest: 420 }
+const BEARABLE_K = { lowest: 120, highest: 440 }
 /** The radii at which a surface with air above it is an even chance. */
 const SOLID_RADIUS = { lowest: 0.4, highest: 2.3 }
 /** The share of the label that the worst star costs, and likewise the worst atmosphere. */
@@ -17,7 +17,7 @@ const GREATEST_DISCOUNT = 0.15
 
 // What stands for a question that the archive cannot answer.
 const CHANCE_OF_UNKNOWN_ZONE = 0.05
-const CHANCE_OF_UNKNOWN_SURFACE = 0.25
+const CHANCE_OF_UNKNOWN_SURFACE = 0.1
 const UNKNOWN_FACTOR = 0.5
 
 /** The normal distribution function, by a logistic curve that is within 0.0002 of it. */
@@ -30,13 +30,15 @@ function chanceBetween(value, error, lowest, highest) {
   return low > 0 ? normalBelow(-low) - normalBelow(-high) : normalBelow(high) - normalBelow(low)
 }
 
-function zone({ starlight, isStarlightRough, starTeffK }) {
+function inZone({ starlight, starTeffK }, error) {
   if (starlight === null) return CHANCE_OF_UNKNOWN_ZONE
-  const error = isStarlightRough ? ROUGH_STARLIGHT_ERROR : STARLIGHT_ERROR
   const chanceIn = ({ inner, outer }) => chanceBetween(starlight, error, outer, inner)
   const { optimistic, conservative } = habitableZone(starTeffK)
   return OPTIMISTIC_WORTH * chanceIn(optimistic) + (1 - OPTIMISTIC_WORTH) * chanceIn(conservative)
 }
+
+const zone = (inputs) => inZone(inputs, STARLIGHT_ERROR)
+const roughZone = (inputs) => inZone(inputs, ROUGH_STARLIGHT_ERROR)
 
 function climate({ eqTempK }) {
   if (eqTempK === null) return 1
@@ -54,8 +56,11 @@ function setting(inputs, { atmosphereScore, stellarScore }) {
 }
 
 /** The part of the label that each branch of the network learns, from inputs and factors. */
-export const LABEL_PARTS = { zone, climate, surface, setting }
+export const LABEL_PARTS = { zone, roughZone, climate, surface, setting }
 
 /** A planet's soft label, from 0 to 1. */
 export const computeLabel = (inputs, factors) =>
-  Object.values(LABEL_PARTS).reduce((label, part) => label * part(inputs, factors), 1)
+  (inputs.isStarlightRough ? roughZone : zone)(inputs) *
+  climate(inputs) *
+  surface(inputs) *
+  setting(inputs, factors)

@@ -6,12 +6,12 @@ import { LABEL_PARTS } from './labels.js'
 import { generatePlanets } from './population.js'
 
 /** The settings that give the bundled weights. */
-export const RECIPE = { seed: 2014, planetCount: 60_000, steps: 300_000 }
+export const RECIPE = { seed: 2014, planetCount: 30_000, starts: 8, steps: 200 }
 
 const STORED_DECIMALS = 5
 
 /** Trains every branch on its part of the label, and returns the content of a weights file. */
-export function trainWeights({ seed, planetCount, steps }) {
+export function trainWeights({ seed, planetCount, starts, steps }) {
   const planets = generatePlanets(planetCount, seed).map(({ inputs, factors }) => ({
     inputs,
     factors,
@@ -22,7 +22,7 @@ export function trainWeights({ seed, planetCount, steps }) {
       features,
       label: LABEL_PARTS[name](inputs, factors),
     }))
-    const fitted = fitBranch(branch, examples, { steps, random: seededRandom(seed) })
+    const fitted = fitBranch(branch, examples, { starts, steps, random: seededRandom(seed) })
     const weights = fitted.map((weight) => Number(weight.toFixed(STORED_DECIMALS)))
     return [name, { features: branch.features, weights }]
   })
