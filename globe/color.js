@@ -25,8 +25,8 @@ const SUNLIGHT = [1, 0.99, 0.97]
 
 /** Paler than the stars themselves, as an eye adapts: ice stays blue under a red dwarf. */
 const STARLIGHT = [
-  { kelvin: 2500, color: [1, 0.88, 0.77] },
-  { kelvin: 4000, color: [1, 0.94, 0.87] },
+  { kelvin: 2500, color: [1.04, 0.95, 0.86] },
+  { kelvin: 4000, color: [1.02, 0.98, 0.93] },
   { kelvin: 5800, color: SUNLIGHT },
   { kelvin: 7500, color: [0.93, 0.96, 1] },
   { kelvin: 12000, color: [0.82, 0.9, 1] },

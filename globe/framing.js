@@ -1,6 +1,6 @@
 /** The shares of the view that the bare sphere, and its rings, may span at the default zoom. */
 const SPHERE_FILL = 0.85
-const RING_FILL_ACROSS = 0.96
+const RING_FILL_ACROSS = 0.94
 const RING_FILL_DOWN = 0.88
 
 /** Short of the pole, past which a sideways drag would turn the surface against the finger. */
@@ -17,9 +17,10 @@ export function frameGlobe({ hasRings, traits, lean, restingPitch }, width, heig
   const bareRadius = (SPHERE_FILL * Math.min(width, height)) / 2
   if (!hasRings || bareRadius === 0) return { radius: bareRadius, maxPitch: STEEPEST_PITCH }
 
+  const elbowRoom = (RING_FILL_ACROSS * width) / 2
   const headroom = (RING_FILL_DOWN * height) / 2
   const restingRise = Math.sqrt(1 - (Math.cos(lean) * Math.cos(restingPitch)) ** 2)
-  const ringRadius = Math.min((RING_FILL_ACROSS * width) / 2, headroom / restingRise)
+  const ringRadius = Math.min(elbowRoom / Math.cos(lean), headroom / restingRise)
   const radius = Math.min(bareRadius, ringRadius / traits.ringOuter)
 
   const maxRise = Math.min(1, headroom / (radius * traits.ringOuter))

@@ -1,6 +1,6 @@
 import { temperatureK } from '../habitability/inputs.js'
 import { seededRandom } from '../utils/random.js'
-import { fromHex, lighten, starlight, vary } from './color.js'
+import { blend, fromHex, lighten, starlight, vary } from './color.js'
 import { desert } from './worlds/desert.js'
 import { gasGiant } from './worlds/gasGiant.js'
 import { ice } from './worlds/ice.js'
@@ -13,24 +13,34 @@ import { ocean, temperateRocky } from './worlds/watery.js'
  * see as uniforms. `map` is the GLSL that is baked, and `material` the GLSL that reads the bake.
  */
 const WORLDS = {
-  ice,
   'temperate-rocky': temperateRocky,
+  ocean,
+  ice,
   desert,
   lava,
-  ocean,
   'gas-giant': gasGiant,
   'ice-giant': iceGiant,
 }
 
+export const WORLD_TYPES = Object.keys(WORLDS)
+
 /** Noise is sampled near the origin, where a phone's floats are precise. */
 const NOISE_REACH = 20
+
+/** The star is to the left. Just under the rings, it casts their shadow where it can be seen. */
+const TO_STAR = [-0.76, 0.34, 0.55]
+const TO_STAR_UNDER_RINGS = [-0.8, -0.22, 0.56]
+
+const unit = (vector) => vector.map((part) => part / Math.hypot(...vector))
+
+const RING_ICE = fromHex('#e8d8bc')
 
 const ringTraits = (base, between) => ({
   ringInner: between(1.22, 1.36),
   ringOuter: between(1.85, 2.05),
   ringGapAt: between(0.52, 0.72),
-  ringPale: lighten(vary(base, { saturation: 0.7 }), 0.62),
-  ringDark: vary(base, { hue: between(-20, 20), saturation: 0.6, brightness: 0.7 }),
+  ringPale: lighten(blend(base, RING_ICE, 0.6), 0.3),
+  ringDark: vary(base, { hue: between(-20, 20), saturation: 0.8, brightness: 0.68 }),
 })
 
 /** What a look takes from a planet's resolved inputs, beside its Visual record. */
@@ -49,11 +59,12 @@ export function describeLook(visual, { starTeffK, temperature }) {
     world,
     baseColor: base,
     hasRings: visual.rings,
-    lean: between(0.14, 0.32),
-    restingPitch: visual.rings ? between(0.34, 0.44) : between(0.16, 0.34),
+    lean: visual.rings ? between(0.34, 0.48) : between(0.12, 0.3),
+    restingPitch: visual.rings ? between(0.36, 0.46) : between(0.16, 0.34),
     traits: {
       noiseOrigin: [0, 1, 2].map(() => between(-NOISE_REACH, NOISE_REACH)),
       starlight: starlight(starTeffK),
+      toStar: unit(visual.rings ? TO_STAR_UNDER_RINGS : TO_STAR),
       glow: visual.glow,
       ...world.traits({ base, between, temperature }),
       ...(visual.rings && ringTraits(base, between)),

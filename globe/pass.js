@@ -10,7 +10,9 @@ import {
 } from 'three'
 
 const CORNERS = [-1, -1, 0, 1, -1, 0, 1, 1, 0, -1, -1, 0, 1, 1, 0, -1, 1, 0]
-const PRECISION = 'precision highp float; precision highp int; precision highp samplerCube;'
+const PRECISION = ['float', 'int', 'sampler2D', 'samplerCube']
+  .map((type) => `precision highp ${type};`)
+  .join('\n')
 
 const WHOLE_TARGET = /* glsl */ `
 in vec3 position;

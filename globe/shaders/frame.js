@@ -33,9 +33,8 @@ uniform float edgeFade;
 in vec2 point;
 out vec4 pixel;
 
-const vec3 TO_STAR = normalize(vec3(-0.76, 0.34, 0.55));
 const vec3 TO_EYE = vec3(0.0, 0.0, 1.0);
-const vec3 NIGHT_LIGHT = vec3(0.0035, 0.0045, 0.008);
+const vec3 NIGHT_LIGHT = vec3(0.003, 0.0045, 0.009);
 
 struct Material {
   vec3 color;
@@ -50,7 +49,7 @@ vec3 toLinear(vec3 color) {
 
 // Rolls highlights off as film does.
 vec3 toScreen(vec3 light) {
-  return sqrt(light * inversesqrt(1.0 + 0.7 * light * light) * step(0.0, light));
+  return sqrt(light * inversesqrt(1.0 + 0.75 * light * light) * step(0.0, light));
 }`
 
 const CLOUDS = /* glsl */ `
@@ -60,9 +59,9 @@ vec3 withClouds(vec3 ground, vec3 p, vec3 starward, float footprint, float heigh
   mat3 drift = mat3(cloudTurn.x, 0.0, cloudTurn.y, 0.0, 1.0, 0.0, -cloudTurn.y, 0.0, cloudTurn.x);
   float cover = readMap(drift * p, footprint).b;
   float shadow = readMap(drift * (p + starward * SHADOW_LENGTH), footprint * 1.5).b;
-  float light = daylight(height + 0.03) * (1.0 + 0.55 * (cover - shadow));
-  vec3 cloud = toLinear(starlight) * sunset(height) * light * 0.95 + NIGHT_LIGHT;
-  return mix(ground * (1.0 - 0.62 * shadow), cloud, cover * cover * (1.6 - 0.63 * cover));
+  float light = daylight(height + 0.03) * (1.0 + 0.6 * (cover - shadow));
+  vec3 cloud = toLinear(starlight) * sunset(height) * light * 1.15 + NIGHT_LIGHT;
+  return mix(ground * (1.0 - 0.7 * shadow * shadow), cloud, cover * cover);
 }`
 
 const NO_CLOUDS = /* glsl */ `
@@ -76,11 +75,11 @@ float daylight(float height) {
   const float TWILIGHT = 0.16;
   float dusk = clamp(height + TWILIGHT, 0.0, 2.0 * TWILIGHT);
   float light = max(height, dusk * dusk / (4.0 * TWILIGHT));
-  return 1.45 * light * smoothstep(-0.35, 0.4, height);
+  return 1.55 * light * smoothstep(-0.35, 0.4, height);
 }
 
 vec3 sunset(float height) {
-  return mix(vec3(1.0), vec3(1.0, 0.62, 0.42), glow * 0.8 * (1.0 - smoothstep(-0.05, 0.3, height)));
+  return mix(vec3(1.0), vec3(1.0, 0.62, 0.42), glow * 0.6 * (1.0 - smoothstep(-0.08, 0.22, height)));
 }
 
 vec3 airglow(float height) {
@@ -90,8 +89,8 @@ vec3 airglow(float height) {
 const PLANET = /* glsl */ `
 vec3 lightPlanet(vec3 normal) {
   vec3 p = normal * planetToView;
-  float height = dot(normal, TO_STAR);
-  vec3 starward = (TO_STAR - normal * height) * planetToView;
+  float height = dot(normal, toStar);
+  vec3 starward = (toStar - normal * height) * planetToView;
   float footprint = pixelSize * inversesqrt(max(normal.z, 0.03));
 
   vec4 map = readMap(p, footprint);
@@ -104,8 +103,8 @@ vec3 lightPlanet(vec3 normal) {
   float light = daylight(height - slopeLight) * lightThroughRings(normal);
   light *= mix(1.0, sqrt(normal.z), limbDarkening);
 
-  float mirror = max(dot(normal, normalize(TO_STAR + TO_EYE)), 0.0);
-  float glint = surface.gloss * (0.5 * pow(mirror, 260.0) + 0.1 * pow(mirror, 36.0));
+  float mirror = max(dot(normal, normalize(toStar + TO_EYE)), 0.0);
+  float glint = surface.gloss * (0.55 * pow(mirror, 420.0) + 0.07 * pow(mirror, 50.0));
   vec3 albedo = toLinear(surface.color);
   vec3 color = (albedo + glint) * toLinear(starlight) * sunset(height) * light;
   color = withClouds(color + albedo * NIGHT_LIGHT, p, starward, footprint, height);
@@ -120,7 +119,7 @@ vec3 lightPlanet(vec3 normal) {
 vec4 lightRim(float radius, vec3 normal) {
   float altitude = max(radius - 1.0, 0.0);
   float density = 0.9 * exp(-altitude / 0.008) + 0.06 * exp(-altitude / 0.026);
-  vec3 color = toScreen(airglow(dot(normal, TO_STAR)) * density * glow);
+  vec3 color = toScreen(airglow(dot(normal, toStar)) * density * glow);
   color *= 1.0 - smoothstep(1.02, ${GLOW_REACH}, radius);
   return vec4(color, max(color.r, max(color.g, color.b)));
 }

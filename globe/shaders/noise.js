@@ -1,7 +1,7 @@
 /** Hashes and noises for the bake. They take points in space, so a sphere has no seam or pole. */
 export const NOISE = /* glsl */ `
 const float TAU = 6.2831853;
-const uvec3 AXIS_KEYS = uvec3(0x8f1bbcdcu + 1u, 0x5a827999u, 0x6ed9eba1u);
+const uvec3 AXIS_KEYS = uvec3(0x8f1bbcddu, 0x5a827999u, 0x6ed9eba1u);
 
 // A rotation between octaves, so that their grids never line up.
 const mat3 OCTAVE_TURN = mat3(1.0, -4.0, 8.0, 8.0, 4.0, 1.0, -4.0, 7.0, 4.0) / 9.0;

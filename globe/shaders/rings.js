@@ -51,9 +51,10 @@ vec3 hitRingPlane(vec3 from, vec3 direction) {
 
 // The share of starlight that reaches a point of the surface through the rings.
 float lightThroughRings(vec3 normal) {
-  vec3 hit = hitRingPlane(normal, TO_STAR);
-  float blur = 0.008 + pixelSize / max(abs(dot(TO_STAR, planetToView[1])), 0.02);
-  return 1.0 - 0.88 * ringAt(length(hit), blur).a * step(0.0, dot(hit - normal, TO_STAR));
+  vec3 hit = hitRingPlane(normal, toStar);
+  float blur = 0.008 + pixelSize / max(abs(dot(toStar, planetToView[1])), 0.02);
+  float clearness = 1.0 - ringAt(length(hit), blur).a * step(0.0, dot(hit - normal, toStar));
+  return mix(0.035, 1.0, clearness * clearness);
 }
 
 // Lays the rings over the planet where they are nearer, and under it where they are not.
@@ -63,14 +64,14 @@ vec4 withRings(vec4 planet) {
   float radius = length(hit);
   vec4 ring = ringAt(radius, max(fwidth(radius) * 0.8, 1e-4));
 
-  float towardStar = dot(hit, TO_STAR);
-  float offShadowAxis = length(hit - towardStar * TO_STAR);
+  float towardStar = dot(hit, toStar);
+  float offShadowAxis = length(hit - towardStar * toStar);
   float light = towardStar > 0.0 ? 1.0 : smoothstep(0.975, 1.02, offShadowAxis);
-  float litFace = smoothstep(-0.06, 0.06, dot(axis, TO_STAR) * sign(axis.z));
-  light *= mix(0.75 - 0.55 * ring.a, 1.0, litFace);
+  float litFace = smoothstep(-0.06, 0.06, dot(axis, toStar) * sign(axis.z));
+  light *= mix(1.15 - 0.2 * ring.a, 1.0, litFace);
 
   float opacity = ring.a * smoothstep(0.0, 0.03, abs(axis.z));
-  vec3 color = toScreen(toLinear(ring.rgb * starlight) * (light * 0.95 + NIGHT_LIGHT));
+  vec3 color = toScreen(toLinear(ring.rgb * starlight) * (light * 1.35 + NIGHT_LIGHT * 2.0));
   vec4 layer = vec4(color, 1.0) * opacity;
   return hit.z > 0.0 ? layer + planet * (1.0 - layer.a) : planet + layer * (1.0 - planet.a);
 }`

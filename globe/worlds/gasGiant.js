@@ -25,7 +25,7 @@ vec3 windStorms(vec3 p, out vec2 marks) {
     vec3 north = cross(centre, east) * 1.6;
     vec2 local = vec2(dot(p, east), dot(p, north));
     float away = dot(p, centre) > 0.0 ? length(local) / size : 99.0;
-    float angle = sign(latitude) * 5.0 * bell(away * 0.85);
+    float angle = sign(latitude) * 6.5 * bell(away * 1.08);
     vec2 moved = mat2(cos(angle), sin(angle), -sin(angle), cos(angle)) * local - local;
     p += east * moved.x + north * moved.y / 2.56;
 
@@ -60,7 +60,7 @@ vec4 surfaceMap(vec3 p) {
   color = mix(color, zone, smoothstep(0.55, 0.95, paleness));
   color = mix(color, accent, 0.5 * smoothstep(0.05, 0.6, tint));
   color = mix(color, polarHaze * (0.7 + 0.55 * paleness), 0.8 * smoothstep(0.68, 0.96, abs(source.y)));
-  color = mix(color, stormColor * (0.8 + 0.42 * paleness), 0.9 * storms.x);
+  color = mix(color, stormColor * (0.7 + 0.6 * paleness), 0.85 * storms.x);
   color = mix(color, zone * (0.95 + 0.14 * wisps), 0.8 * min(storms.y, 1.0));
   return vec4(color, 0.15 + 0.7 * paleness);
 }`
@@ -79,18 +79,18 @@ export const gasGiant = {
   map,
   material,
   traits: ({ base, between, temperature }) => ({
-    darkBelt: vary(base, { hue: between(-18, -6), saturation: 1.25, brightness: 0.46 }),
-    belt: vary(base, { hue: between(-14, -2), saturation: 1.35, brightness: 0.74 }),
+    darkBelt: vary(base, { hue: between(-18, -6), saturation: 1.6, brightness: 0.46 }),
+    belt: vary(base, { hue: between(-14, -2), saturation: 1.6, brightness: 0.74 }),
     midTone: base,
     zone: lighten(vary(base, { hue: between(4, 20) }), 0.64),
-    accent: vary(base, { hue: between(-24, 24), saturation: between(0.3, 1.3), brightness: 0.92 }),
-    polarHaze: vary(base, { saturation: 0.45, brightness: 0.68 }),
-    stormColor: vary(base, { hue: between(-26, -12), saturation: 1.7, brightness: 0.82 }),
+    accent: vary(base, { hue: between(-24, 24), saturation: between(-0.5, 0.5), brightness: 0.88 }),
+    polarHaze: vary(base, { saturation: between(-0.3, 0.5), brightness: 0.68 }),
+    stormColor: vary(base, { hue: between(-16, -4), saturation: 1.55, brightness: 0.72 }),
     airColor: lighten(base, 0.3),
     bandCount: between(11, 21),
     turbulence: between(0.7, 1.25),
     greatStormLatitude: between(0.12, 0.42) * Math.sign(between(-1, 1)),
-    greatStormSize: between(0.14, 0.24),
+    greatStormSize: between(0.12, 0.25),
     heat: clamp(((temperature ?? 0) - FIRST_GLOW_K) / (FULL_GLOW_K - FIRST_GLOW_K), 0, 1),
     limbDarkening: 0.6,
     haze: 0.22,

@@ -18,32 +18,33 @@ vec2 rifts(vec3 p) {
     vec3 pole = pointAt(TAU * random.x, 1.96 * random.y - 0.98);
     float away = abs(dot(p, pole) - 0.9 * (random.z - 0.5));
     float taper = smoothstep(-0.2, 0.8, dot(p, cross(pole, pole.yzx + 0.3)));
-    float width = mix(0.0012, 0.0052, random.w * random.w) * taper;
+    float width = mix(0.0015, 0.007, random.w * random.w) * taper;
     sum += vec2(stroke(away, width), exp(-away / (width * 6.0 + 1e-4)) * taper);
   }
   return min(sum, 1.2);
 }
 
 vec4 surfaceMap(vec3 p) {
-  vec3 bent = p + 0.014 * eddies(p, 2.2);
-  vec3 jagged = bent + 0.0022 * eddies(p, 11.0) + 0.0007 * eddies(p, 37.0);
+  vec3 bent = p + 0.007 * eddies(p, 2.2);
+  vec3 jagged = bent + 0.001 * eddies(p, 11.0) + 0.0004 * eddies(p, 37.0);
   float grain = fractal(p * 13.0, 5, 0.7);
   float depth = fractal(bent * 1.5 + 11.0, 4, 0.58);
-  float shattered = smoothstep(-0.25, 0.4, fractal(p * 1.7 + 29.0, 2, 0.5));
+  float shattered = smoothstep(-0.1, 0.55, fractal(p * 1.7 + 29.0, 2, 0.5));
 
   vec2 sheets = plates(jagged * sheetScale);
   vec2 floes = plates(jagged * sheetScale * 3.7);
   vec2 rift = rifts(jagged);
-  float sheetCracks = stroke(sheets.x / sheetScale, 0.0034 + 0.002 * depth) * (0.75 + 0.4 * grain);
-  float floeCracks = stroke(floes.x / (sheetScale * 3.7), 0.0018) * shattered * (0.55 + 0.4 * grain);
+  float sheetCracks = stroke(sheets.x / sheetScale, 0.0044 + 0.002 * depth) * (0.75 + 0.4 * grain);
+  float floeCracks = stroke(floes.x / (sheetScale * 3.7), 0.0018) * shattered * (0.65 + 0.3 * grain);
   float cracks = clamp(max(rift.x, max(sheetCracks * 0.8, floeCracks)), 0.0, 1.0);
 
   float clarity = 0.5 + 0.45 * depth + 0.26 * (sheets.y - 0.5) + 0.3 * (floes.y - 0.5) * shattered;
   vec3 color = mix(deepIce, blueIce, smoothstep(0.05, 0.85, clarity + 0.07 * grain));
-  color = mix(color, litIce, min(0.42 * rift.y + 0.24 * exp(-sheets.x * 13.0), 0.8));
-  float frost = smoothstep(0.0, 0.8, 0.6 * depth + 0.17 * grain + pow(p.y * p.y, 2.5) + frostiness);
-  color = mix(color, snow, 0.8 * frost);
-  color = mix(color, snow * 1.06, cracks);
+  color = mix(color, litIce, min(0.55 * rift.y + 0.42 * exp(-sheets.x * 11.0) + 0.16 * shattered * exp(-floes.x * 7.0), 0.85));
+  float chill = 0.4 * depth + 0.07 * grain + 0.3 * (floes.y - 0.5) + pow(p.y * p.y, 2.5);
+  float frost = smoothstep(0.0, 0.9, chill + frostiness);
+  color = mix(color, mix(litIce, snow, frost), 0.9 * frost);
+  color = mix(color, snow * 1.1, cracks);
 
   float height = 0.35 + 0.16 * cracks + 0.1 * rift.y + 0.07 * grain * (0.35 + frost);
   return vec4(color, height + 0.1 * floes.y * shattered * smoothstep(0.0, 0.12, floes.x));
@@ -51,15 +52,15 @@ vec4 surfaceMap(vec3 p) {
 
 export const ice = {
   map,
-  material: paintedMaterial({ relief: 0.012, gloss: 0.22 }),
+  material: paintedMaterial({ relief: 0.016, gloss: 0.3 }),
   traits: ({ base, between }) => ({
-    deepIce: vary(base, { hue: 5, saturation: 1.1, brightness: 0.42 }),
+    deepIce: vary(base, { hue: 5, saturation: 1.1, brightness: 0.48 }),
     blueIce: vary(base, { brightness: 0.86 }),
-    litIce: lighten(vary(base, { hue: -20, brightness: 1.15 }), 0.2),
-    snow: lighten(vary(base, { hue: -14 }), 0.76),
-    airColor: lighten(base, 0.4),
-    sheetScale: between(1.8, 3.6),
-    frostiness: between(-0.12, 0.1),
+    litIce: lighten(vary(base, { hue: -18, brightness: 1.2 }), 0.24),
+    snow: lighten(vary(base, { hue: -20, brightness: 1.25 }), 0.68),
+    airColor: lighten(vary(base, { hue: -14, brightness: 1.15 }), 0.3),
+    sheetScale: between(1.6, 4),
+    frostiness: between(-0.1, 0.22),
     limbDarkening: 0,
     haze: 0,
   }),

@@ -6,9 +6,9 @@ vec4 surfaceMap(vec3 p) {
   vec3 spot = pointAt(spotLongitude, spotLatitude);
   float fromSpot = length((p - spot) * vec3(1.0, 1.8, 1.0)) / spotSize;
   vec3 source = turnAbout(p, spot, 2.2 * bell(fromSpot * 0.8));
-  source += 0.007 * eddies(source, 2.6);
-  source += 0.003 * eddies(source, 7.0);
-  source += 0.001 * eddies(source, 19.0);
+  source += 0.004 * eddies(source, 2.6);
+  source += 0.0012 * eddies(source, 7.0);
+  source += 0.0004 * eddies(source, 19.0);
 
   float bands = fractal(source * vec3(0.2, 2.4, 0.2), 4, 0.55);
   float threads = fractal(source * vec3(2.0, 26.0, 2.0) + 7.0, 4, 0.6);
@@ -21,19 +21,19 @@ vec4 surfaceMap(vec3 p) {
   float lanes = fractal(source * vec3(1.1, 6.0, 1.1) + 37.0, 2, 0.5) + streakiness;
   lanes += 0.5 * bell((fromSpot - 1.35) * 2.5) * smoothstep(0.0, 0.08, spot.y - p.y);
   float fibres = fractal(source * vec3(6.0, 48.0, 6.0) + 61.0, 4, 0.62);
-  float cirrus = smoothstep(0.2, 0.85, lanes) * smoothstep(-0.5, 0.8, fibres) * (1.0 - p.y * p.y);
+  float cirrus = smoothstep(0.1, 0.95, lanes) * smoothstep(-1.0, 1.0, fibres) * (1.0 - p.y * p.y);
   return vec4(mix(color, vec3(0.95, 0.98, 1.0), 0.85 * cirrus), 0.3 + 0.5 * cirrus + 0.05 * threads);
 }`
 
 export const iceGiant = {
   map,
-  material: paintedMaterial({ relief: 0.004 }),
+  material: paintedMaterial({ relief: 0.002 }),
   traits: ({ base, between }) => ({
     deepAir: vary(base, { hue: between(4, 20), saturation: 1.5, brightness: 0.62 }),
     midAir: vary(base, { saturation: 1.15, brightness: 0.84 }),
     highHaze: lighten(vary(base, { hue: between(-18, 0) }), 0.22),
     airColor: lighten(base, 0.2),
-    banding: between(0.24, 0.5),
+    banding: between(0.2, 0.4),
     hood: between(0.1, 0.8),
     streakiness: between(-0.08, 0.14),
     spotLongitude: between(-1, 0.6),

@@ -7,39 +7,46 @@ const int STORMS = 7;
 float cloudCover(vec3 p) {
   vec3 wound = p;
   float storm = 0.0;
+  float calm = 1.0;
   float eye = 1.0;
   for (int i = 0; i < STORMS; i++) {
     vec4 random = featureRandom(1, i);
     float hemisphere = i % 2 == 0 ? 1.0 : -1.0;
-    vec3 centre = pointAt(TAU * (float(i) + 0.6 * random.x) / float(STORMS) - 0.6,
-      hemisphere * mix(0.25, 0.72, random.y));
+    vec3 centre = pointAt(TAU * (float(i) + 0.6 * random.x) / float(STORMS) - 0.7,
+      hemisphere * mix(0.2, 0.65, random.y));
     float away = distance(p, centre) / mix(0.16, 0.3, random.z);
-    float strength = storminess * mix(0.6, 1.0, random.w);
-    wound = turnAbout(wound, centre, hemisphere * strength * 6.0 * exp(-1.7 * away));
-    storm += strength * bell(away * 1.5);
-    eye *= mix(1.0, smoothstep(0.02, 0.09, away), smoothstep(0.5, 0.7, strength));
+    float strength = storminess * mix(0.7, 1.0, random.w);
+    wound = turnAbout(wound, centre, hemisphere * strength * -3.6 * exp(-1.5 * away));
+    vec3 east = normalize(cross(vec3(0.0, 1.0, 0.0), centre));
+    vec2 local = vec2(dot(p, east), hemisphere * dot(p, cross(centre, east)));
+    float arms = sin(2.0 * atan(local.y, local.x + 1e-6) + 6.0 * log(away + 0.12) + TAU * random.y);
+    storm += strength * strength * (1.1 * bell(away * 2.6) + 0.6 * arms * bell(away * 0.85));
+    calm *= 1.0 - 0.7 * min(strength, 1.0) * bell(away);
+    eye *= mix(1.0, smoothstep(0.02, 0.09, away), smoothstep(0.6, 0.8, strength));
   }
-  wound += 0.035 * eddies(wound, 2.1);
-  wound += 0.009 * eddies(wound, 6.0);
+  wound += 0.02 * eddies(wound, 2.1);
+  wound += 0.004 * eddies(wound, 6.0);
 
-  float fronts = fractal(wound * vec3(1.5, 3.1, 1.5) + 31.0, 3, 0.6);
-  float puffs = fractal(mix(p, wound, 0.55) * 15.0, 5, 0.68);
+  float fronts = fractal(wound * vec3(1.4, 3.0, 1.4) + 31.0, 4, 0.62);
+  float puffs = fractal(mix(p, wound, 0.22) * 21.0, 4, 0.72);
   float belts = 0.11 * cos(p.y * 8.5);
-  float density = fronts + 0.36 * puffs + belts + 0.5 * storm + cloudiness;
-  return eye * pow(smoothstep(-0.12, 0.85, density), 0.75);
+  float density = calm * (fronts + belts + cloudiness) + 0.9 * storm;
+  float veil = 0.2 * smoothstep(-0.45, 0.4, density + 0.15 * puffs);
+  float thickness = max(density + 0.3 * puffs, 0.0);
+  return eye * mix(veil, 1.0, 1.0 - exp(-thickness * (0.9 + 1.2 * thickness)));
 }
 
 vec4 surfaceMap(vec3 p) {
-  vec3 bent = p + 0.03 * eddies(p, 1.7);
+  vec3 bent = p + 0.012 * eddies(p, 1.7);
   float continents = fractal(bent * landScale, 3, 0.5) - seaLevel;
   float coasts = fractal(p * 7.5 + 7.0, 6, 0.58);
   float elevation = continents + 0.15 * coasts;
 
   float ranges = smoothstep(-0.15, 0.45, noise(bent * 2.6 + 13.0)) * smoothstep(0.0, 0.22, elevation);
-  float mountains = ridges(bent * 8.0, 5) * mix(0.14, 1.0, ranges) * smoothstep(0.0, 0.06, elevation);
+  float mountains = ridges(p * 9.0, 5) * mix(0.14, 1.0, ranges) * smoothstep(0.0, 0.06, elevation);
 
   float tradeWinds = bell((abs(p.y) - 0.38) / 0.2);
-  float dryness = 0.34 + 0.2 * fractal(bent * 2.2 + 53.0, 7, 0.64) + 0.2 * tradeWinds;
+  float dryness = 0.34 + 0.17 * fractal(p * 1.9 + 53.0, 8, 0.66) + 0.2 * tradeWinds;
   dryness += 0.22 * clamp(elevation, 0.0, 0.6);
   return vec4(0.5 + 0.5 * elevation / (abs(elevation) + 0.2), dryness, cloudCover(p), mountains);
 }`
@@ -71,9 +78,9 @@ Material surfaceMaterial(vec4 map, vec3 p) {
   return Material(color, vec3(0.0), 0.013, (1.0 - isLand) * (1.0 - isIce) * (0.5 + map.g));
 }`
 
-const SAND = fromHex('#c4a671')
+const SAND = fromHex('#c0a87c')
 const ROCK = fromHex('#7a6a56')
-const SEA = fromHex('#1a5c9e')
+const SEA = fromHex('#1c64ac')
 const LAGOON = fromHex('#38b5b4')
 const JUNGLE = fromHex('#4f9448')
 const AIR = fromHex('#74b4ff')
@@ -81,11 +88,11 @@ const AIR = fromHex('#74b4ff')
 const watery = (traits) => ({ map, material, hasClouds: true, traits })
 
 const shared = (water, plants, between) => ({
-  deepWater: vary(water, { hue: 12, brightness: 0.5 }),
+  deepWater: vary(water, { hue: 14, brightness: 0.55 }),
   openWater: vary(water, { hue: 4, brightness: 0.74 }),
   shallowWater: blend(water, LAGOON, 0.6),
-  forest: vary(plants, { hue: 4, brightness: 0.48 }),
-  grass: vary(plants, { hue: -16, brightness: 0.8 }),
+  forest: vary(plants, { hue: -4, saturation: 0.9, brightness: 0.5 }),
+  grass: vary(plants, { hue: -24, saturation: 0.85, brightness: 0.8 }),
   sand: vary(SAND, { hue: between(-12, 6) }),
   rock: ROCK,
   airColor: blend(AIR, lighten(water, 0.4), 0.25),
@@ -98,20 +105,20 @@ const warmth = (temperature) => ((temperature ?? 260) - 200) / 120
 
 export const temperateRocky = watery(({ base, between, temperature }) => ({
   ...shared(vary(SEA, { hue: between(-12, 6) }), base, between),
-  landScale: between(0.85, 1.5),
-  seaLevel: between(-0.1, 0.02),
+  landScale: between(0.8, 1.3),
+  seaLevel: between(-0.04, 0.1),
   aridity: between(-0.1, -0.02) + 0.1 * warmth(temperature),
   iceLine: 0.83 + 0.14 * warmth(temperature),
   cloudiness: between(-0.16, -0.04),
-  storminess: between(0.35, 0.6),
+  storminess: between(0.45, 0.7),
 }))
 
 export const ocean = watery(({ base, between, temperature }) => ({
   ...shared(base, JUNGLE, between),
   landScale: between(1.8, 2.8),
-  seaLevel: between(0.62, 0.72),
+  seaLevel: between(0.7, 0.82),
   aridity: -0.1,
   iceLine: 0.97 + 0.2 * warmth(temperature),
   cloudiness: between(-0.1, 0.04),
-  storminess: between(0.9, 1.2),
+  storminess: between(1, 1.2),
 }))

@@ -18,41 +18,45 @@ vec4 readMap(vec3 p, float footprint) {
   return computedMap;
 }`
 
-function withScene({ visual, climate }, { width, height, pose, isBaked = true, ...options }, work) {
+/** A scene on a canvas of its own. Each draw reads a pixel back, which waits for the GPU. */
+function openStage({ visual, climate }, { width, height, pose, hasSoftEdges, isBaked = true }) {
   const canvas = Object.assign(document.createElement('canvas'), { width, height })
-  const gl = canvas.getContext('webgl2', { antialias: false })
+  const gl = canvas.getContext('webgl2', { antialias: false, depth: false })
   gl.endFrameEXP = () => {}
   const look = describeLook(visual, climate)
-  if (!isBaked) options.fragment = frameShader(look, unbakedReader(look.world))
+  const fragment = isBaked ? undefined : frameShader(look, unbakedReader(look.world))
   const view = { ...createMotion(look.restingPitch).pose, ...pose }
   const pixel = new Uint8Array(4)
   let scene = null
 
-  /** Reading a pixel back waits for the GPU. */
-  function drawAndWait() {
-    scene ??= createScene(gl, look, options)
+  function draw() {
+    scene ??= createScene(gl, look, { hasSoftEdges, fragment })
     scene.draw(view)
     gl.readPixels(0, 0, 1, 1, gl.RGBA, gl.UNSIGNED_BYTE, pixel)
   }
-  function sharpen() {
-    do drawAndWait()
-    while (!scene.isSharp())
-  }
 
-  try {
-    return work({ canvas, drawAndWait, sharpen })
-  } finally {
-    scene?.dispose()
-    gl.getExtension('WEBGL_lose_context').loseContext()
+  return {
+    canvas,
+    draw,
+    sharpen() {
+      do draw()
+      while (!scene.isSharp())
+    },
+    close() {
+      scene.dispose()
+      gl.getExtension('WEBGL_lose_context').loseContext()
+    },
   }
 }
 
 /** A planet's picture, as a PNG data URL. */
-export const paint = (subject, options) =>
-  withScene(subject, options, ({ canvas, sharpen }) => {
-    sharpen()
-    return canvas.toDataURL()
-  })
+export function paint(subject, view) {
+  const stage = openStage(subject, view)
+  stage.sharpen()
+  const picture = stage.canvas.toDataURL()
+  stage.close()
+  return picture
+}
 
 function milliseconds(work) {
   const start = performance.now()
@@ -60,10 +64,18 @@ function milliseconds(work) {
   return performance.now() - start
 }
 
-/** Times the first frame, the rest of the bake, and then each of some frames. */
-export const time = (subject, { frames, ...options }) =>
-  withScene(subject, options, ({ drawAndWait, sharpen }) => ({
-    firstFrame: milliseconds(drawAndWait),
-    bake: options.isBaked ? milliseconds(sharpen) : null,
-    frames: Array.from({ length: frames }, () => milliseconds(drawAndWait)),
-  }))
+/** Times the first frame and the bake, then baked and unbaked frames in turn, under one load. */
+export function time(subject, view, frames) {
+  const baked = openStage(subject, view)
+  const unbaked = openStage(subject, { ...view, isBaked: false })
+  const firstFrame = milliseconds(baked.draw)
+  const times = { firstFrame, bake: milliseconds(baked.sharpen), baked: [], unbaked: [] }
+  unbaked.sharpen()
+  for (let i = 0; i < frames; i++) {
+    times.baked.push(milliseconds(baked.draw))
+    times.unbaked.push(milliseconds(unbaked.draw))
+  }
+  baked.close()
+  unbaked.close()
+  return times
+}

@@ -37,11 +37,15 @@ export async function installEasel(page) {
   await page.addScriptTag({ content: outputFiles[0].text })
 }
 
+/** A planet's picture from a page that has the easel, as a PNG data URL. */
+export const paintIn = (page, subject, view) =>
+  page.evaluate((args) => globalThis.easel.paint(...args), [subject, view])
+
 /** Runs some work on a page that has the easel. */
 export async function inStudio(work) {
   const browser = await chromium.launch(launchOptions())
   try {
-    const page = await browser.newPage()
+    const page = await browser.newPage({ deviceScaleFactor: 2 })
     await installEasel(page)
     return await work(page)
   } finally {
