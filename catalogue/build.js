@@ -2,32 +2,31 @@ import { describeVisual } from '../globe/visual.js'
 import { resolveInputs } from '../habitability/inputs.js'
 import { scoreInputs } from '../habitability/score.js'
 import { orderBy, sortNames } from './order.js'
-import { FACTORS, PARTS } from './parts.js'
+import { FACTORS, RESULT_FIELDS, VISUAL_FIELDS } from './parts.js'
 import { planetAt, tableFromRows } from './planet.js'
 import { rowsByName } from './reply.js'
-import { joinPages } from './table.js'
+import { joinPages, tableOf } from './table.js'
 
 const ROWS_PER_STEP = 100
 
 // Finer than any bar can show, and far shorter to store.
 const shorten = (share) => (share === null ? null : Math.round(share * 1e4) / 1e4)
 
-const DERIVED_FIELDS = [...PARTS.results, ...PARTS.visuals]
-
 function deriveColumns(table, start, end) {
-  const records = []
+  const scores = []
+  const visuals = []
   for (let row = start; row < end; row++) {
     const planet = planetAt(table, row)
     const inputs = resolveInputs(planet)
     const score = scoreInputs(inputs)
-    records.push({ score, visual: describeVisual(planet.name, inputs, score.atmosphereScore) })
+    scores.push(score)
+    visuals.push(describeVisual(planet.name, inputs, score.atmosphereScore))
   }
-  const columns = { output: records.map(({ score }) => score.output) }
-  for (const field of DERIVED_FIELDS) {
-    const source = PARTS.results.includes(field) ? 'score' : 'visual'
-    const values = records.map((record) => record[source][field])
-    columns[field] = FACTORS.includes(field) || field === 'glow' ? values.map(shorten) : values
+  const columns = {
+    ...tableOf(scores, [...RESULT_FIELDS, 'output']),
+    ...tableOf(visuals, VISUAL_FIELDS),
   }
+  for (const field of [...FACTORS, 'glow']) columns[field] = columns[field].map(shorten)
   return columns
 }
 

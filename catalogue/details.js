@@ -1,4 +1,4 @@
-import { PARTS } from './parts.js'
+import { RESULT_FIELDS, VISUAL_FIELDS } from './parts.js'
 import { planetAt } from './planet.js'
 import { recordAt } from './table.js'
 
@@ -6,7 +6,7 @@ import { recordAt } from './table.js'
 export function detailsAt(table, row) {
   return {
     planet: planetAt(table, row),
-    score: recordAt(table, PARTS.results, row),
-    visual: { planetName: table.name[row], ...recordAt(table, PARTS.visuals, row) },
+    score: recordAt(table, RESULT_FIELDS, row),
+    visual: { planetName: table.name[row], ...recordAt(table, VISUAL_FIELDS, row) },
   }
 }

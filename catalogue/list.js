@@ -24,10 +24,8 @@ export function createList(table) {
 /** A planet's row number, or -1. */
 export const rowOf = (list, name) => list.table.name.indexOf(name)
 
-const SUMMARY = [...PARTS.list, 'total', 'verdict', 'type', 'baseColor', 'rings']
-
 /** What a list shows of a planet. */
 export function summaryAt({ table }, row) {
-  const summary = recordAt(table, SUMMARY, row)
+  const summary = recordAt(table, PARTS.list, row)
   return { ...summary, distanceLy: toLightYears(summary.distanceParsec) }
 }

@@ -1,18 +1,31 @@
 import { COLUMNS } from './columns.js'
 
-const LISTED = ['name', 'hostName', 'discoveryMethod', 'discoveryYear', 'distanceParsec']
-
 export const FACTORS = ['temperatureScore', 'sizeScore', 'atmosphereScore', 'stellarScore']
+export const RESULT_FIELDS = [...FACTORS, 'total', 'verdict']
+export const VISUAL_FIELDS = ['type', 'baseColor', 'bands', 'rings', 'glow', 'seed']
+
+const LISTED = [
+  'name',
+  'hostName',
+  'discoveryMethod',
+  'discoveryYear',
+  'distanceParsec',
+  'total',
+  'verdict',
+  'baseColor',
+  'rings',
+]
+const unlisted = (fields) => fields.filter((field) => !LISTED.includes(field))
 
 /** The catalogue is one table, in name order. It is stored in these parts, by column. */
 export const PARTS = {
   list: LISTED,
-  results: [...FACTORS, 'total', 'verdict'],
-  visuals: ['type', 'baseColor', 'bands', 'rings', 'glow', 'seed'],
   orders: ['byDistance', 'byYear', 'byScore'],
-  planets: COLUMNS.map(({ field }) => field).filter((field) => !LISTED.includes(field)),
+  planets: unlisted(COLUMNS.map(({ field }) => field)),
+  results: unlisted(RESULT_FIELDS),
+  visuals: unlisted(VISUAL_FIELDS),
 }
 
 /** What the list needs. The rest is read after the first paint. */
-export const FIRST_PARTS = ['list', 'results', 'visuals', 'orders']
-export const LATER_PARTS = ['planets']
+export const FIRST_PARTS = ['list', 'orders']
+export const LATER_PARTS = Object.keys(PARTS).filter((part) => !FIRST_PARTS.includes(part))

@@ -1,6 +1,10 @@
 // Longer text is no name of anything, and could swell a stored value past what Android reads.
 const LONGEST_TEXT = 120
 
+// No quantity in the archive's units comes near these, and sums beyond them could overflow.
+const LARGEST = 1e15
+const SMALLEST = 1e-15
+
 function text(value) {
   if (typeof value !== 'string') return null
   const trimmed = value.trim()
@@ -14,11 +18,11 @@ const within = (lowest, highest) => (value) =>
 export const READERS = {
   text,
   name: (value) => text(value)?.replace(/\s{2,}|[^\S ]/g, ' ') ?? null,
-  number: within(-Number.MAX_VALUE, Number.MAX_VALUE),
-  positive: within(Number.MIN_VALUE, Number.MAX_VALUE),
-  notNegative: within(0, Number.MAX_VALUE),
+  number: within(-LARGEST, LARGEST),
+  positive: within(SMALLEST, LARGEST),
+  notNegative: within(0, LARGEST),
   fraction: within(0, 1),
-  logarithm: within(-30, 30),
+  logarithm: within(-15, 15),
   count: (value) => (Number.isSafeInteger(value) && value > 0 ? value : null),
   flag: (value) => (value === 0 || value === 1 ? value : null),
   limit: (value) => (value === 0 || value === 1 || value === -1 ? value : null),

@@ -5,12 +5,18 @@ export function groupDigits(number) {
 
 const withTrueMinus = (text) => text.replace(/^-/, '−')
 
+const withoutExponent = (number) =>
+  String(number).replace(
+    /(\d)\.?(\d*)e-(\d+)/,
+    (_, first, rest, power) => `0.${'0'.repeat(power - 1)}${first}${rest}`
+  )
+
 /** Rounds to significant figures, but keeps every whole digit below a million. */
 export function formatSignificant(value, figures = 3) {
   const size = Math.abs(value)
   const keepsWholeDigits = size >= 10 ** figures && size < 1e6
   const rounded = keepsWholeDigits ? Math.round(value) : Number(value.toPrecision(figures))
-  return withTrueMinus(groupDigits(rounded))
+  return withTrueMinus(groupDigits(withoutExponent(rounded)))
 }
 
 export function formatDecimals(value, decimals) {
