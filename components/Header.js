@@ -4,19 +4,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { colors } from '../utils/theme.js'
 import { Title } from './Typography.js'
+import { Wordmark } from './Wordmark.js'
 
 const GRADIENT = [colors.dusk, `${colors.dusk}33`]
 
-/** A gradient header. `leading` and `trailing` flank the title, and children go below it. */
+const sizeBetweenButtons = (title) => (title.length > 16 ? 'text-lg leading-tight' : 'text-2xl')
+
+/** A gradient header. `leading` and `trailing` flank the title or wordmark; children go below. */
 export function Header({ title, leading, trailing, children }) {
   const { top } = useSafeAreaInsets()
   return (
     <LinearGradient colors={GRADIENT} style={{ paddingTop: top }}>
       <View className={`min-h-14 flex-row items-center gap-1 py-1 ${leading ? 'px-2' : 'px-4'}`}>
         {leading}
-        <Title className={`flex-1 ${leading ? 'text-2xl' : ''}`} maxFontSizeMultiplier={1.5}>
-          {title}
-        </Title>
+        <View className='flex-1'>
+          {title ? (
+            <Title className={leading ? sizeBetweenButtons(title) : ''}>{title}</Title>
+          ) : (
+            <Wordmark size={30} />
+          )}
+        </View>
         {trailing}
       </View>
       {children}

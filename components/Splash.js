@@ -1,18 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient'
-import { useTranslation } from 'react-i18next'
 import { Image, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import mark from '../assets/mark.png'
 import { colors } from '../utils/theme.js'
 import { Screen } from './Screen.js'
-import { Title } from './Typography.js'
+import { Wordmark } from './Wordmark.js'
 
 const GLOW = { position: 'absolute', width: '100%', height: '35%' }
 
 /** The mark and wordmark over a message, for when there is no catalogue to show. */
 export function Splash({ children }) {
-  const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
   return (
     <Screen>
@@ -23,9 +21,7 @@ export function Splash({ children }) {
       >
         <View className='items-center gap-2 pt-6'>
           <Image source={mark} aria-hidden style={{ width: 180, height: 180 }} />
-          <Title className='text-4xl' maxFontSizeMultiplier={1.3}>
-            {t('wordmark')}
-          </Title>
+          <Wordmark size={36} />
         </View>
         <View className='min-h-[260px]'>{children}</View>
       </ScrollView>

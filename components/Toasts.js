@@ -18,10 +18,10 @@ function Toast({ text, detail, isError, action }) {
   return (
     <View
       role='alert'
-      className='min-h-14 flex-row items-center gap-3 rounded-lg bg-raised px-4 py-2'
+      className='min-h-14 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 rounded-lg bg-raised px-4 py-2'
     >
       {isError && <Icon name='alert-circle' color={colors.danger} />}
-      <View className='flex-1'>
+      <View className='min-w-[6rem] flex-1'>
         <Body className='text-sm font-semibold'>{text}</Body>
         {detail && <Body className='text-sm'>{detail}</Body>}
       </View>

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next'
-
 import { PlanetList } from '../components/explore/PlanetList.js'
 import { SearchField } from '../components/explore/SearchField.js'
 import { Header } from '../components/Header.js'
@@ -8,11 +6,10 @@ import { Toasts } from '../components/Toasts.js'
 import { useOpenPlanet } from '../components/useOpenPlanet.js'
 
 export function ExploreScreen() {
-  const { t } = useTranslation()
   const openPlanet = useOpenPlanet()
   return (
     <Screen>
-      <Header title={t('wordmark')}>
+      <Header>
         <SearchField />
       </Header>
       <PlanetList onOpen={openPlanet} />

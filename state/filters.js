@@ -4,7 +4,10 @@ import { create } from 'zustand'
 const UNFILTERED = { typed: '', search: '', methods: [], habitableOnly: false }
 
 /** Kept for the session and never stored. `search` follows `typed` after a pause in typing. */
-export const useFilters = create(() => ({ ...UNFILTERED, sort: 'name' }))
+export const useFilters = create(() => ({ ...UNFILTERED, chosenSort: null }))
+
+/** Until a sort is chosen, browsing leads with the best scores and a search is in name order. */
+export const sortOf = ({ chosenSort, search }) => chosenSort ?? (search.trim() ? 'name' : 'score')
 
 const searchSoon = debounce((search) => useFilters.setState({ search }), 250)
 
@@ -30,7 +33,7 @@ export function toggleHabitableOnly() {
   useFilters.setState(({ habitableOnly }) => ({ habitableOnly: !habitableOnly }))
 }
 
-export const sortBy = (sort) => useFilters.setState({ sort })
+export const sortBy = (chosenSort) => useFilters.setState({ chosenSort })
 
 export function clearFilters() {
   searchSoon.cancel()

@@ -5,14 +5,12 @@ import { detailsAt } from '../catalogue/details.js'
 import { rowOf, summaryAt } from '../catalogue/list.js'
 import { selectRows } from '../catalogue/query.js'
 import { useCatalogue } from './catalogue.js'
-import { useFilters } from './filters.js'
+import { sortOf, useFilters } from './filters.js'
 
-const pickQuery = ({ search, methods, habitableOnly, sort }) => ({
-  search,
-  methods,
-  habitableOnly,
-  sort,
-})
+function pickQuery(filters) {
+  const { search, methods, habitableOnly } = filters
+  return { search, methods, habitableOnly, sort: sortOf(filters) }
+}
 
 export const useCatalogueMeta = () => useCatalogue((state) => state.meta)
 export const useMethods = () => useCatalogue((state) => state.list.methods)

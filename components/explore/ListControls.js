@@ -21,7 +21,7 @@ export function ListControls({ count }) {
   return (
     <View className='pt-2'>
       {FILTERS}
-      <View className='flex-row flex-wrap items-center justify-between gap-x-2 pl-4 pr-2.5'>
+      <View className='flex-row flex-wrap items-center justify-between pl-4 pr-2.5'>
         <Body aria-live='polite' className='text-sm font-semibold'>
           {planetCount(count, t)}
         </Body>

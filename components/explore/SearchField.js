@@ -27,15 +27,17 @@ export function SearchField() {
         autoCorrect={false}
         enterKeyHint='search'
         keyboardAppearance='dark'
-        className='min-h-11 min-w-0 flex-1 rounded-lg py-2 pl-10 pr-3 text-[1rem] text-white'
+        className='min-h-11 min-w-0 flex-1 rounded-lg py-2 pl-10 pr-11 text-[1rem] text-white'
       />
       {typed !== '' && (
-        <IconButton
-          icon='close-circle'
-          color={colors.caption}
-          label={t('explore.clearSearch')}
-          onPress={clearSearch}
-        />
+        <View className='absolute right-0'>
+          <IconButton
+            icon='close-circle'
+            color={colors.caption}
+            label={t('explore.clearSearch')}
+            onPress={clearSearch}
+          />
+        </View>
       )}
     </View>
   )

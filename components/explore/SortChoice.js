@@ -2,17 +2,19 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
 import { SORTS } from '../../catalogue/query.js'
-import { sortBy, useFilters } from '../../state/filters.js'
+import { sortBy, sortOf, useFilters } from '../../state/filters.js'
 import { colors } from '../../utils/theme.js'
 import { Icon } from '../Icon.js'
 import { Caption } from '../Typography.js'
 
 export function SortChoice() {
   const { t } = useTranslation()
-  const chosen = useFilters((state) => state.sort)
+  const chosen = useFilters(sortOf)
   return (
     <View className='shrink flex-row items-center'>
-      <Icon name='swap-vertical' size={16} color={colors.caption} />
+      <View className='hidden min-[360px]:flex'>
+        <Icon name='swap-vertical' size={16} color={colors.caption} />
+      </View>
       <View
         role='radiogroup'
         aria-label={t('explore.sortBy')}

@@ -1,4 +1,4 @@
-import { useRef } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
@@ -26,16 +26,17 @@ export function SavedRow({ record, onOpen }) {
   const { t } = useTranslation()
   const { planetName: name, note, savedAt } = record
   const summary = usePlanetSummary(name)
-  const swipeable = useRef(null)
+  const [removals, setRemovals] = useState(0)
 
   const remove = async () => {
     await removePlanet(name)
     // The row stays if the write failed, and otherwise the list reuses it for another planet.
-    swipeable.current?.reset()
+    // Either way it needs a new Swipeable: `reset` would leave one that swallows the next tap.
+    setRemovals((count) => count + 1)
   }
   return (
     <Swipeable
-      ref={swipeable}
+      key={removals}
       testID='saved-row'
       containerStyle={FRAME}
       rightThreshold={SWIPE_TO_REMOVE}
