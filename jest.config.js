@@ -16,7 +16,12 @@ export default {
   setupFiles: ['./tests/support/nativeModules.js'],
   testMatch: ['<rootDir>/tests/**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/noStyles.js' },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/tests/support/noStyles.js',
+    // Phones get this from source, where Babel can find its worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   testTimeout: 60_000,
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED.join('|')}))`,

@@ -30,12 +30,12 @@ const BAD_CONNECTIONS = {
 export const FAILURES = [...Object.keys(WRONG_REPLIES), ...Object.keys(BAD_CONNECTIONS)]
 
 /** The stand-in's reply to a request's parameters. */
-export function answerQuery(parameters, rows, tableColumns = KNOWN_COLUMNS) {
+export function answerQuery(parameters, rows) {
   const [, list, table] = /^select (.+) from (\w+)$/i.exec(parameters.get('query') ?? '') ?? []
   if (table !== SOURCE_TABLE) return badQuery('Unknown table')
   if (parameters.get('format') !== 'json') return badQuery('Only format=json is served')
   const columns = list.split(',').map((column) => column.trim())
-  if (!columns.every((column) => tableColumns.includes(column))) return badQuery('Unknown column')
+  if (!columns.every((column) => KNOWN_COLUMNS.includes(column))) return badQuery('Unknown column')
   return { status: 200, body: JSON.stringify(rows, columns) }
 }
 
@@ -43,7 +43,7 @@ export function answerQuery(parameters, rows, tableColumns = KNOWN_COLUMNS) {
  * A stand-in for the archive's TAP service. Set `rows` or `failure` (one of FAILURES, or null) at
  * any time, and give it Node's requests through `handle`.
  */
-export function createArchive({ rows, failure = null, tableColumns }) {
+export function createArchive({ rows, failure = null }) {
   const archive = {
     rows,
     failure,
@@ -53,7 +53,7 @@ export function createArchive({ rows, failure = null, tableColumns }) {
       if (archive.failure in BAD_CONNECTIONS) return BAD_CONNECTIONS[archive.failure](response)
 
       const { searchParams } = new URL(request.url, 'http://localhost')
-      const right = answerQuery(searchParams, archive.rows, tableColumns)
+      const right = answerQuery(searchParams, archive.rows)
       const reply = WRONG_REPLIES[archive.failure]?.(right.body) ?? right
       // Writing before ending leaves out Content-Length, as the real archive does.
       response.writeHead(reply.status, { 'Content-Type': reply.type ?? 'application/json' })

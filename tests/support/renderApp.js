@@ -69,3 +69,11 @@ export const rowLabels = () =>
   screen.queryAllByTestId('planet-row').map((row) => row.props.accessibilityLabel)
 
 export const rowNames = () => rowLabels().map((label) => label.split(', ')[0])
+
+export const noteField = () => screen.getByLabelText(/^Note on /)
+
+/** Types a note on the open planet, without saving it. */
+export async function typeNote(text) {
+  await press('Note')
+  fireEvent.changeText(noteField(), text)
+}

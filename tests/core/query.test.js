@@ -1,0 +1,77 @@
+import * as fc from 'fast-check'
+
+import { createList } from '../../catalogue/list.js'
+import { selectRows, SORTS } from '../../catalogue/query.js'
+import { resolveInputs } from '../../habitability/inputs.js'
+import { scoreInputs } from '../../habitability/score.js'
+import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
+import { syntheticRows } from '../../scripts/standIn/syntheticRows.js'
+import { finderFor, rowsNamed, tableOfRows } from '../support/catalogue.js'
+import { holds } from '../support/property.js'
+import { findPlanet } from '../support/snapshots.js'
+
+const ROWS = [...SAMPLE_ROWS, ...syntheticRows(400)]
+
+test('names sort naturally, whatever their case', () => {
+  const names = [
+    '7 CMa b',
+    '47 UMa b',
+    'alf Ari b',
+    'K2-3 b',
+    'Kepler-2 b',
+    'Kepler-2 c',
+    'Kepler-10 b',
+  ]
+  expect(finderFor(rowsNamed([...names].reverse()))({ sort: 'name' })).toEqual(names)
+})
+
+test('missing values sort last, and ties by name', () => {
+  const find = finderFor([
+    { pl_name: 'A' },
+    { pl_name: 'D', sy_dist: 2, disc_year: 2001 },
+    { pl_name: 'C', sy_dist: 10, disc_year: 2020 },
+    { pl_name: 'B', sy_dist: 2, disc_year: 2001 },
+  ])
+  expect(find({ sort: 'distance' })).toEqual(['B', 'D', 'C', 'A'])
+  expect(find({ sort: 'year' })).toEqual(['C', 'B', 'D', 'A'])
+})
+
+test('the score sorts on the unrounded output, with the unscored last', () => {
+  const outputs = finderFor(ROWS)({ sort: 'score' })
+    .map((name) => scoreInputs(resolveInputs(findPlanet(name, ROWS))).output)
+    .map((output) => output ?? -1)
+  expect(outputs.at(-1)).toBe(-1)
+  expect(outputs).toEqual([...outputs].sort((a, b) => b - a))
+})
+
+test('methods come from the data, commonest first', () => {
+  const rows = ['New', 'Transit', null, 'Transit'].map((discoverymethod, i) => ({
+    pl_name: `P${i}`,
+    discoverymethod,
+  }))
+  expect(createList(tableOfRows(rows)).methods).toEqual(['Transit', 'New'])
+})
+
+test('a chosen method that is no longer in the data filters nothing', () => {
+  expect(finderFor(SAMPLE_ROWS)({ methods: ['Withdrawn'] })).toHaveLength(SAMPLE_ROWS.length)
+})
+
+test('a query gives exactly the rows that pass every filter, in the order of its sort', () => {
+  const list = createList(tableOfRows(ROWS))
+  const { name, discoveryMethod, verdict } = list.table
+  const query = fc.record({
+    search: fc.constantFrom('', 'kepler', '1', 'c-2'),
+    methods: fc.subarray(list.methods),
+    habitableOnly: fc.boolean(),
+    sort: fc.constantFrom(...SORTS),
+  })
+  holds(
+    fc.property(query, (asked) => {
+      const passes = (row) =>
+        name[row].toLowerCase().includes(asked.search) &&
+        (asked.methods.length === 0 || asked.methods.includes(discoveryMethod[row])) &&
+        (!asked.habitableOnly || verdict[row] === 'temperate')
+      expect(selectRows(list, asked)).toEqual(selectRows(list, { sort: asked.sort }).filter(passes))
+    })
+  )
+})

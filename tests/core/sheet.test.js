@@ -1,0 +1,52 @@
+import { planetFromRow } from '../../catalogue/planet.js'
+import { propertySheet } from '../../catalogue/sheet.js'
+import { i18n } from '../../localization/i18n.js'
+import { snapshotRows, withSnapshots } from '../support/snapshots.js'
+
+const propertiesOf = (row) =>
+  propertySheet(planetFromRow(row), i18n.t).flatMap(({ properties }) => properties)
+
+test('more than 30 labelled properties stand in four groups, all missing for an empty row', () => {
+  const titles = propertySheet(planetFromRow({}), i18n.t).map(({ title }) => title)
+  expect(titles).toEqual(['Planet', 'Orbit', 'Host star', 'Discovery'])
+  const properties = propertiesOf({})
+  expect(properties.length).toBeGreaterThan(30)
+  for (const { label, text } of properties) {
+    expect(label).toMatch(/^[A-Z][\w -]+$/)
+    expect(text).toBeNull()
+  }
+})
+
+test.each([
+  [{ sy_dist: 12.43 }, 'distanceParsec', '40.5 light-years', null],
+  [{ sy_dist: 366 }, 'distanceParsec', '1,194 light-years', null],
+  [{ pl_bmasse: 35, pl_bmasselim: 1 }, 'massEarth', '< 35 × Earth', 'upper limit'],
+  [{ pl_bmassj: 0.11, pl_bmasselim: 1 }, 'massJupiter', '< 0.11 × Jupiter', 'upper limit'],
+  [{ pl_rade: 2, pl_radelim: -1 }, 'radiusEarth', '> 2 × Earth', 'lower limit'],
+  [{ pl_orbeccen: 0.72, pl_orbeccenlim: 1 }, 'eccentricity', '< 0.72', 'upper limit'],
+  [{ pl_bmasse: 3.8, pl_bmassprov: 'Msini' }, 'massEarth', '3.8 × Earth', 'minimum mass'],
+  [{ pl_bmasse: 2, pl_bmassprov: 'M-R relationship' }, 'massEarth', '2 × Earth', 'estimate'],
+  [{ pl_rade: 1.774, tran_flag: 0 }, 'radiusEarth', '1.77 × Earth', 'estimate'],
+  [{ pl_rade: 0.92, tran_flag: 1 }, 'radiusEarth', '0.92 × Earth', null],
+  [{ pl_dens: 5.2, pl_bmasselim: 1 }, 'density', '5.2 g/cm³', 'estimate'],
+  [{ pl_bmassprov: 'Msini' }, 'massEarth', null, null],
+  [{ st_lum: -3.257 }, 'starLuminosityLog', '0.000553 × Sun', null],
+  [{ st_lum: 0 }, 'starLuminosityLog', '1 × Sun', null],
+  [{ pl_orbper: 0.25 }, 'orbitalPeriodDays', '6 hours', null],
+  [{ pl_orbper: 1.003 }, 'orbitalPeriodDays', '1 day', null],
+  [{ pl_orbper: 402e6 }, 'orbitalPeriodDays', '1,100,000 years', null],
+  [{ st_age: 0.023 }, 'starAgeGyr', '23 million years', null],
+  [{ disc_year: 2017 }, 'discoveryYear', '2017', null],
+  [{ pl_controv_flag: 1 }, 'disputed', 'Yes', null],
+  [{ hostname: '<b>{{x}}' }, 'hostName', '<b>{{x}}', null],
+])('%j shows %s as %s', (row, field, text, note) => {
+  expect(propertiesOf(row).find((property) => property.field === field)).toMatchObject({
+    text,
+    note,
+  })
+})
+
+withSnapshots(test)('no value in the snapshot reads as a programming accident', () => {
+  const texts = snapshotRows().flatMap((row) => propertiesOf(row).map(({ text }) => text ?? ''))
+  expect(texts.filter((text) => /NaN|undefined|null|Infinity|\de[+-]\d/.test(text))).toEqual([])
+})

@@ -1,0 +1,148 @@
+import { installCatalogue, openCatalogue } from '../../catalogue/library.js'
+import { readSaved, writeSaved } from '../../catalogue/savedRecords.js'
+import { MODEL_VERSION } from '../../habitability/score.js'
+import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
+import { syntheticRows } from '../../scripts/standIn/syntheticRows.js'
+import { snapshotRows, SNAPSHOTS, withSnapshots } from '../support/snapshots.js'
+import { createStorage } from '../support/storageDouble.js'
+
+const NEW_ROWS = syntheticRows(520)
+const NOTE = { planetName: 'Kepler-22 b', savedAt: '2026-01-02T03:04:05.000Z', note: 'mine' }
+
+const contentOf = ({ meta, table }) =>
+  JSON.stringify([meta.planetCount, Object.entries(table).sort(([a], [b]) => (a < b ? -1 : 1))])
+
+const generationsIn = (store) =>
+  new Set(store.entries().flatMap(([key]) => /:catalogue:(\d+)/.exec(key)?.[1] ?? []))
+
+async function installed(rows = SAMPLE_ROWS) {
+  const store = createStorage()
+  await writeSaved(store, NOTE)
+  return { store, catalogue: await installCatalogue(store, rows) }
+}
+
+test('nothing stored opens as no catalogue', async () => {
+  expect(await openCatalogue(createStorage())).toBeNull()
+})
+
+test('what was installed opens the same, and the list comes before the rest', async () => {
+  const { store, catalogue } = await installed(NEW_ROWS)
+  const onList = jest.fn()
+  const opened = await openCatalogue(store, onList)
+  expect(opened.table).toEqual(catalogue.table)
+  expect(opened.meta).toMatchObject(catalogue.meta)
+  expect(onList.mock.calls[0][0].list.table).not.toHaveProperty('radiusEarth')
+})
+
+test.each(['failAfter', 'killAfter'])(
+  'a refresh leaves one whole catalogue, with %s each key in turn',
+  async (interrupt) => {
+    const old = await installed()
+    const fresh = await installed(NEW_ROWS)
+    const outcomes = new Set()
+    for (let keys = 0; ; keys++) {
+      const store = createStorage(old.store.entries())[interrupt](keys)
+      const reason = await installCatalogue(store, NEW_ROWS).then(
+        () => null,
+        (error) => error.reason
+      )
+      outcomes.add(reason)
+
+      const nextLaunch = createStorage(store.entries())
+      const expected = reason === null ? fresh.catalogue : old.catalogue
+      expect(contentOf(await openCatalogue(nextLaunch))).toBe(contentOf(expected))
+      expect(generationsIn(nextLaunch).size).toBe(1)
+      expect((await readSaved(nextLaunch)).records).toEqual([NOTE])
+      if (store.writesLeft >= 0) break
+    }
+    expect(outcomes).toEqual(new Set(['storage', null]))
+  }
+)
+
+test('full storage keeps the old catalogue, and gives the room back', async () => {
+  const { store } = await installed()
+  const before = store.entries()
+  store.capacity = store.bytes() + 50_000
+  await expect(installCatalogue(store, NEW_ROWS)).rejects.toMatchObject({ reason: 'storage' })
+  expect(store.entries()).toEqual(before)
+})
+
+test.each([
+  ['missing', () => ''],
+  ['cut short', (text) => text.slice(0, -9)],
+  ['other JSON', () => '{"format":1,"columns":{}}'],
+  ['garbled', (text) => text.replace('{', '[')],
+  ['of a later format', (text) => text.replace('"format":1', '"format":2')],
+])('any one value that is %s is reported, and a download mends it', async (_, damage) => {
+  const whole = (await installed()).store.entries()
+  for (const [key, text] of whole.filter(([key]) => !key.includes(':saved:'))) {
+    const store = createStorage(whole)
+    await store.setItem(key, damage(text))
+    await expect(openCatalogue(store)).rejects.toMatchObject({ reason: 'damaged' })
+
+    await installCatalogue(store, SAMPLE_ROWS)
+    expect((await openCatalogue(store)).meta.planetCount).toBe(SAMPLE_ROWS.length)
+    expect(generationsIn(store).size).toBe(1)
+    expect((await readSaved(store)).records).toEqual([NOTE])
+  }
+})
+
+test('a launch on which storage cannot be read deletes nothing', async () => {
+  const { store } = await installed()
+  const before = store.entries()
+  store.isUnreadable = true
+  await expect(openCatalogue(store)).rejects.toMatchObject({ reason: 'damaged' })
+  expect(store.entries()).toEqual(before)
+})
+
+describe('scores from another model', () => {
+  async function storedByOlderModel() {
+    const { store, catalogue } = await installed()
+    for (const [key, text] of store.entries()) {
+      const older = text.replace(MODEL_VERSION, 'older').replaceAll('"temperate"', '"unlikely_"')
+      await store.setItem(key, older)
+    }
+    return { store, catalogue }
+  }
+
+  test('are never shown, and are replaced with the date kept', async () => {
+    const { store, catalogue } = await storedByOlderModel()
+    const onList = jest.fn()
+    expect((await openCatalogue(store, onList)).table).toEqual(catalogue.table)
+    expect(onList).not.toHaveBeenCalled()
+    expect(JSON.parse(await store.getItem('exoplanets:meta'))).toMatchObject(catalogue.meta)
+  })
+
+  test('are replaced on screen even with no room to store them', async () => {
+    const { store, catalogue } = await storedByOlderModel()
+    store.capacity = store.bytes()
+    expect((await openCatalogue(store)).table).toEqual(catalogue.table)
+  })
+})
+
+test('the longest possible values still make pages that Android can read', async () => {
+  const text = (i) => `${i}`.padEnd(120, '星')
+  const rows = syntheticRows(500).map((row, i) =>
+    Object.fromEntries(
+      Object.keys(row).map((key) => [key, typeof row[key] === 'number' ? 1 / (i + 7e5) : text(i)])
+    )
+  )
+  const { store, catalogue } = await installed(rows)
+  expect((await openCatalogue(store)).table).toEqual(catalogue.table)
+})
+
+withSnapshots(test)('the real replies replace one another, and fit', async () => {
+  const store = createStorage()
+  for (const [file, count] of [
+    [SNAPSHOTS.older, 5766],
+    [SNAPSHOTS.main, 6052],
+    [SNAPSHOTS.main, 6052],
+    [SNAPSHOTS.raw, 6298],
+  ]) {
+    const catalogue = await installCatalogue(store, snapshotRows(file))
+    expect(catalogue.meta.planetCount).toBe(count)
+    expect(contentOf(await openCatalogue(store)) === contentOf(catalogue)).toBe(true)
+    expect(store.bytes()).toBeLessThanOrEqual(2e6)
+    expect(store.largestValue()).toBeLessThanOrEqual(500e3)
+  }
+})
