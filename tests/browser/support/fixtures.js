@@ -8,6 +8,8 @@ import { createTouch } from './touch.js'
 
 export { expect }
 
+export const WEB_BUILD = process.env.WEB_BUILD ?? 'dist'
+
 /**
  * Each test gets its own server. `archive` starts with the sample planets: set its `rows` or
  * `failure` before `app.launch()`. An uncaught error in the page fails the test.
@@ -17,7 +19,7 @@ export const test = base.extend({
   archive: ({}, provide) => provide(createArchive({ rows: SAMPLE_ROWS })),
   touch: async ({ page }, provide) => provide(await createTouch(page)),
   async app({ page, archive }, provide) {
-    const server = await serve(archive, { webBuild: process.env.WEB_BUILD ?? 'dist' })
+    const server = await serve(archive, { webBuild: WEB_BUILD })
     const errors = []
     page.on('pageerror', (error) => errors.push(error.message))
     await provide(driveApp(page, server.origin))

@@ -1,0 +1,50 @@
+import { spawnSync } from 'node:child_process'
+
+function linesRefused(file, lines) {
+  const { stdout } = spawnSync(
+    process.execPath,
+    ['node_modules/eslint/bin/eslint.js', '--stdin', '--stdin-filename', file, '--format', 'json'],
+    { input: lines.join('\n'), encoding: 'utf8' }
+  )
+  const refusals = JSON.parse(stdout)[0].messages.filter(({ ruleId }) => /^no-restr/.test(ruleId))
+  return [...new Set(refusals.map(({ line }) => lines[line - 1]))]
+}
+
+const WAYS_OUT = [
+  "import axios from 'axios'",
+  "import { fetch as expoFetch } from 'expo/fetch'",
+  "import { File } from 'expo-file-system'",
+  "import { Linking } from 'react-native'",
+  "require('axios')",
+  "import('axios')",
+  "fetch('/')",
+  "globalThis.fetch('/')",
+  'new XMLHttpRequest()',
+  "new WebSocket('/')",
+  "navigator.sendBeacon('/')",
+  "export const source = { uri: '/' }",
+]
+
+const NOT_FOR_HERMES = [
+  'WAYS.toSorted()',
+  'Object.groupBy([], String)',
+  'new FinalizationRegistry(String)',
+  "new Intl.PluralRules('en')",
+  "'a'.localeCompare('b')",
+]
+
+test.each([
+  'App.js',
+  'screens/A.js',
+  'components/A.js',
+  'state/a.js',
+  'catalogue/a.js',
+  'utils/a.js',
+])('lint refuses the network, and what Hermes lacks, in %s', (file) => {
+  const lines = [...WAYS_OUT, ...NOT_FOR_HERMES]
+  expect(linesRefused(file, lines)).toEqual(lines)
+})
+
+test('only the request module may use axios', () => {
+  expect(linesRefused('catalogue/request.js', ["import axios from 'axios'"])).toEqual([])
+})
