@@ -1,0 +1,71 @@
+import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
+import { hasSnapshots, snapshotRows, SNAPSHOTS } from '../support/snapshots.js'
+import { expect, test } from './support/fixtures.js'
+import { centreOf } from './support/touch.js'
+
+async function saveWithNote(app, name, note) {
+  await app.openPlanet(name)
+  await app.writeNote(note)
+  await app.goBack()
+}
+
+const topOf = async (row) => (await row.boundingBox()).y
+
+test('acceptance 9: a note is at the top of Saved, after a reload too', async ({ app, page }) => {
+  await app.launch()
+  await saveWithNote(app, 'K2-18 b', '🪐 水 <b>{{x}}</b>\nsecond line')
+  await saveWithNote(app, 'TOI-700 d', 'check later')
+  await page.reload()
+  await app.openTab('Saved')
+  await expect(app.row('TOI-700 d')).toContainText('check later')
+  await expect(app.text('🪐 水 <b>{{x}}</b>')).toBeVisible()
+  expect(await topOf(app.row('TOI-700 d'))).toBeLessThan(await topOf(app.row('K2-18 b')))
+})
+
+test('acceptance 10: Undo restores a swiped planet', async ({ app, page, touch }) => {
+  await app.launch()
+  await saveWithNote(app, 'K2-18 b', 'older')
+  await saveWithNote(app, 'TOI-700 d', 'check later')
+  await app.openTab('Saved')
+  const place = await app.row('TOI-700 d').boundingBox()
+
+  await touch.drag(await centreOf(app.row('TOI-700 d')), { dx: -140 })
+  await app.button('Undo').tap()
+  await expect(app.row('TOI-700 d')).toContainText('check later')
+  await expect.poll(() => app.row('TOI-700 d').boundingBox()).toEqual(place)
+
+  await touch.drag(await centreOf(app.row('TOI-700 d')), { dx: -140 })
+  await expect.poll(async () => (await app.row('K2-18 b').boundingBox()).x).toBe(place.x)
+  await expect(app.row('TOI-700 d')).toBeHidden()
+  await page.reload()
+  await app.openTab('Saved')
+  await expect(page.getByTestId('saved-row')).toHaveText([/K2-18 b/])
+})
+
+test('Save stays in view above a keyboard, and closing asks first', async ({ app, page }) => {
+  await app.launch()
+  await app.openPlanet('K2-18 b')
+  await app.button('Note').tap()
+  await page.setViewportSize({ width: 320, height: 280 })
+  await page.getByRole('textbox').fill('line\n'.repeat(40))
+  await expect(app.button('Save')).toBeInViewport({ ratio: 1 })
+  await app.button('Close').tap()
+  await app.button('Keep editing').tap()
+  await expect(page.getByRole('textbox')).toHaveValue('line\n'.repeat(40))
+})
+
+test('a note outlives its planet', async ({ app, archive }) => {
+  const [name, before, after] = hasSnapshots
+    ? ['42 Dra b', snapshotRows(SNAPSHOTS.older), snapshotRows()]
+    : ['TRAPPIST-1 b', SAMPLE_ROWS, SAMPLE_ROWS.slice(1)]
+  archive.rows = before
+  await app.launch()
+  await saveWithNote(app, name, 'mine')
+  archive.rows = after
+  await app.openTab('About')
+  await app.button('Refresh catalogue').tap()
+  await app.openTab('Saved')
+  await expect(app.row(name)).toContainText('mineNo longer in catalogue')
+  await app.button(`Remove ${name}`).tap()
+  await expect(app.text('No saved planets yet — tap the star on any planet.')).toBeVisible()
+})
