@@ -5,7 +5,7 @@ import { wordInsights } from './explain/insights.js'
 import { READING_OF, wordEstimates } from './explain/readings.js'
 import { FACTOR_FIELDS } from './explain/standings.js'
 import { HABITABLE_TOTAL } from './scorer.js'
-import { habitableZone, placeInZone } from './zone.js'
+import { habitableZone, placeInZone, zoneBasis } from './zone.js'
 
 function describeBars(evidence, score, t) {
   return Object.entries(FACTOR_FIELDS).map(([factor, field]) => ({
@@ -25,7 +25,7 @@ function describeZone({ inputs: { starlight, starTeffK } }) {
     starlight,
     limits,
     place: placeInZone(starlight, limits),
-    isStarKnown: starTeffK !== null,
+    basis: zoneBasis(starTeffK),
   }
 }
 

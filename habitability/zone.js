@@ -27,6 +27,17 @@ export function habitableZone(starTeffK) {
   }
 }
 
+/** A star this little beyond the fit still has much the zone of its nearer end. */
+const FIT_TOLERANCE = 1.1
+
+/** How well habitableZone knows a star: 'fitted', 'unfitted' or 'unknown'. */
+export function zoneBasis(starTeffK) {
+  if (starTeffK === null) return 'unknown'
+  const isFitted =
+    starTeffK * FIT_TOLERANCE > COOLEST_FITTED_K && starTeffK < HOTTEST_FITTED_K * FIT_TOLERANCE
+  return isFitted ? 'fitted' : 'unfitted'
+}
+
 // The two outer limits lie within a measurement's error of each other, so the cold edge is widened.
 const COLD_EDGE_WIDTH = 1.2
 

@@ -11,20 +11,22 @@ export function FactorBar({ factor, value, reading }) {
   const { t } = useTranslation('habitability')
   const name = t(`factors.${factor}`)
   const isKnown = value !== null
+  // Rounded down, so that a factor just short of the habitable rule never reads as meeting it.
+  const points = Math.floor(Math.round(1000 * value) / 10)
 
   return (
     <View className='gap-1' testID={`factor-${factor}`}>
       <View className='flex-row flex-wrap items-baseline justify-between gap-x-3'>
         <Body className='text-sm font-semibold'>{name}</Body>
         {isKnown ? (
-          <Body className='text-sm font-semibold'>{Math.round(100 * value)}</Body>
+          <Body className='text-sm font-semibold'>{points}</Body>
         ) : (
           <Caption>{t('factors.unknown')}</Caption>
         )}
       </View>
       {isKnown && (
         <ProgressBar
-          value={value}
+          value={points / 100}
           color={value >= HABITABLE_FACTOR ? colors.good : colors.fair}
           label={t('factors.spoken', { name })}
         />

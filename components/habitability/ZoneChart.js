@@ -5,7 +5,7 @@ import { ZoneStrip } from '../svg/ZoneStrip.js'
 import { Body, Caption } from '../Typography.js'
 
 /** The strip, with the planet's place also in words, which grow with the reader's text size. */
-export function ZoneChart({ starlight, limits, place, isStarKnown }) {
+export function ZoneChart({ starlight, limits, place, basis }) {
   const { t } = useTranslation('habitability')
   const placeName = t(`zone.places.${place}`)
   return (
@@ -19,7 +19,7 @@ export function ZoneChart({ starlight, limits, place, isStarKnown }) {
         limits={limits}
         label={t('zone.spoken', { place: placeName })}
       />
-      <Caption>{t(isStarKnown ? 'zone.key' : 'zone.keyWithoutStar')}</Caption>
+      <Caption>{t('zone.key', { band: t(`zone.bands.${basis}`) })}</Caption>
     </View>
   )
 }

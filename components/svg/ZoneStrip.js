@@ -8,6 +8,8 @@ import { colors } from '../../utils/theme.js'
 
 /** The light that each gets, as a multiple of Earth's. */
 const NEIGHBOURS = { venus: 1.91, earth: 1, mars: 0.43 }
+/** On a narrow phone, Venus's name would touch Earth's. */
+const LABEL_SHIFTS = { venus: -4, earth: 2, mars: 0 }
 
 /** The strip runs from the star outwards, on a log scale of light. */
 const BRIGHTEST = 6
@@ -24,7 +26,7 @@ const LABEL_REACH = 36
 
 function Label({ x, y, anchor = 'middle', color = colors.caption, children }) {
   return (
-    <Text x={x} y={y} textAnchor={anchor} fill={color} fontSize={12} fontFamily='system-ui'>
+    <Text x={x} y={y} textAnchor={anchor} fill={color} fontSize={12} fontFamily='System'>
       {children}
     </Text>
   )
@@ -90,7 +92,7 @@ export function ZoneStrip({ starlight, limits, label }) {
               y2={footY - 13}
               stroke={colors.caption}
             />
-            <Label x={xOf(light)} y={footY}>
+            <Label x={xOf(light) + LABEL_SHIFTS[name]} y={footY}>
               {t(`zone.${name}`)}
             </Label>
           </G>

@@ -2,10 +2,11 @@ import minBy from 'lodash/minBy.js'
 import upperFirst from 'lodash/upperFirst.js'
 
 import { computeFactors } from '../factors.js'
+import { temperatureK } from '../inputs.js'
 import { FEWEST_KEY_INPUTS, HABITABLE_FACTOR } from '../scorer.js'
 import { wordDistinction } from './distinction.js'
 import { wordAge, wordAmount, wordTemperature } from './quantities.js'
-import { assessFactors, GOOD } from './standings.js'
+import { assessFactors, climateOf, GOOD } from './standings.js'
 
 /** The factors that the class depends on. Each gets a sentence of its own. */
 const DECIDING_FACTORS = ['temperature', 'size']
@@ -49,14 +50,15 @@ function wordHeadline(standings, { planet }, t) {
   return sentence('and', drawback, clause('drawback', nextWeakest))
 }
 
-/** The figures that the templates of a deciding factor can quote. */
-function figuresFor({ factor, bar }, evidence, t) {
-  const { inputs, light, radius, sizeByMass, isScoredByTemperature } = evidence
-  if (factor === 'size') {
-    const measure = sizeByMass ? 'mass' : 'width'
-    const amount = wordAmount(sizeByMass ?? radius, t)
-    return { size: t(`habitability:insights.figures.${measure}`, { amount }) }
-  }
+function sizeFigures({ inputs, radius, sizeByMass }, bar, t) {
+  const measure = sizeByMass ? 'mass' : 'width'
+  const amount = wordAmount(sizeByMass ?? radius, t)
+  // Only a planet that could have an ocean is said to.
+  const context = climateOf(temperatureK(inputs) ?? Infinity)
+  return { size: t(`habitability:insights.figures.${measure}`, { amount }), context }
+}
+
+function temperatureFigures({ inputs, light, isScoredByTemperature }, bar, t) {
   const amount = light && wordAmount(light, t)
   const temperature = inputs.eqTempK && wordTemperature(inputs.eqTempK, t)
   const isToldByTemperature =
@@ -67,12 +69,14 @@ function figuresFor({ factor, bar }, evidence, t) {
   return { warmth, amount, temperature, context: bar >= GOOD ? 'fullBar' : undefined }
 }
 
+const FIGURES_OF = { temperature: temperatureFigures, size: sizeFigures }
+
 function wordDetails(standings, evidence, t) {
   return standings
     .filter(isDeciding)
     .sort((one, other) => one.strength - other.strength)
-    .map((one) =>
-      t(`habitability:insights.${one.factor}.${one.kind}.detail`, figuresFor(one, evidence, t))
+    .map(({ factor, kind, bar }) =>
+      t(`habitability:insights.${factor}.${kind}.detail`, FIGURES_OF[factor](evidence, bar, t))
     )
 }
 

@@ -31,7 +31,7 @@ const COOLEST_RED_DWARF_K = 2300
 /** In Suns. A star that has swollen into a giant has a mild surface, but is no steady host. */
 const GIANT_STAR_ABOVE = 3
 
-function climateOf(kelvin) {
+export function climateOf(kelvin) {
   if (kelvin >= TEMPERATURE_RANGE.ceiling) return 'hot'
   return kelvin <= TEMPERATURE_RANGE.floor ? 'frozen' : 'mild'
 }

@@ -15,7 +15,7 @@ export default {
     spokenUnknown: 'No habitability score: {{className}}',
     isEstimated: 'Rests on estimates',
     heldBack:
-      'Despite its score it is not “$t(habitability:classes.temperate)”, which also takes {{needed}} or more for both temperature and size.',
+      '“$t(habitability:classes.temperate)” also needs {{needed}} or more for both temperature and size.',
   },
   factors: {
     temperature: 'Temperature',
@@ -31,7 +31,7 @@ export default {
     width: '{{amount}} Earth’s width',
     escape: '{{amount}} Earth’s escape speed',
     escapeAndOrbit: '{{amount}} Earth’s escape speed, on an orbit of eccentricity {{eccentricity}}',
-    deepGas: 'Too large for a thin atmosphere like Earth’s',
+    deepGas: 'Likely a deep envelope of gas',
     star: '{{temperature}} at its surface',
     starAndAge: '{{temperature}}, {{age}} old',
     unknown: {
@@ -57,9 +57,12 @@ export default {
       tooCold: 'Beyond the zone',
     },
     spoken: 'Habitable zone chart. {{place}}.',
-    key: 'Each world is placed by the light it gets. The band is this star’s zone, fainter where it is less sure.',
-    keyWithoutStar:
-      'Each world is placed by the light it gets. The star is not known, so the band is the Sun’s zone.',
+    key: 'Each world is placed by the light it gets. {{band}}',
+    bands: {
+      fitted: 'The band is this star’s zone, fainter where it is less sure.',
+      unfitted: 'For a star so unlike the Sun, the band is only a rough guide.',
+      unknown: 'The star is not known, so the band is the Sun’s zone.',
+    },
   },
   estimates: {
     title: 'This score rests on estimates',

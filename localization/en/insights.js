@@ -52,7 +52,7 @@ export default {
     },
     frozen: {
       drawback: 'is far too cold for liquid water',
-      detail: '{{warmth}}, so any water there is ice.',
+      detail: '{{warmth}}, so any water would be ice.',
     },
     listedHot: { drawback: 'is listed as too hot for liquid water', detail: FIGURES_DISAGREE },
     conflicting: { drawback: 'has conflicting figures for its warmth', detail: FIGURES_DISAGREE },
@@ -61,7 +61,7 @@ export default {
   size: {
     rocky: {
       asset: 'is the right size for a rocky world',
-      detail: 'At {{size}}, it is probably rocky, with ground to stand on.',
+      detail: 'At {{size}}, it is probably made of rock, as Earth is.',
     },
     tiny: {
       drawback: 'is very small for a habitable world',
@@ -69,11 +69,13 @@ export default {
     },
     large: {
       drawback: 'is on the large side for a rocky world',
-      detail: 'At {{size}}, it could be a rocky super-Earth or a world of deep ocean.',
+      detail: 'At {{size}}, it could be a rocky super-Earth or a small Neptune.',
+      detail_mild: 'At {{size}}, it could be a rocky super-Earth or a world of deep ocean.',
     },
     tooLarge: {
       drawback: 'is likely too large to be rocky',
-      detail: 'At {{size}}, any surface is likely hidden under deep water or thick gas.',
+      detail: 'At {{size}}, it is more likely a small Neptune than bare rock.',
+      detail_mild: 'At {{size}}, any surface is likely hidden under deep water or thick gas.',
     },
     gassy: {
       drawback: 'is too large to be rocky',
@@ -119,6 +121,6 @@ export default {
     size: 'a measured radius or mass',
     warmth: 'the planet’s temperature',
     star: 'its star’s temperature',
-    rule: 'A score needs at least two of these: the planet’s size, its warmth and its star’s temperature.',
+    rule: 'A score needs two of these on record: its size, its warmth and its star’s temperature.',
   },
 }
