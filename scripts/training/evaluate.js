@@ -1,5 +1,12 @@
 import { classify } from '../../habitability/scorer.js'
 import { computeLabel } from './labels.js'
+import { generatePlanets } from './population.js'
+
+const HELD_OUT = { seed: 1995, planetCount: 20_000 }
+
+/** Generated planets that training never sees. */
+export const heldOutInputs = () =>
+  generatePlanets(HELD_OUT.planetCount, HELD_OUT.seed).map(({ inputs }) => inputs)
 
 /** A label of at least this many points counts as a contender: a hit or a near miss. */
 const CONTENDER_POINTS = 5

@@ -1,0 +1,58 @@
+import * as fc from 'fast-check'
+
+import { planetFromRow } from '../../../catalogue/planet.js'
+import { explainScore } from '../../../habitability/explanation.js'
+import { resolveInputs } from '../../../habitability/inputs.js'
+import { describeResult } from '../../../habitability/result.js'
+import { scoreInputs } from '../../../habitability/score.js'
+import { i18n } from '../../../localization/i18n.js'
+
+const SUN = { st_teff: 5772, st_rad: 1, st_mass: 1, st_lum: 0, st_age: 4.6 }
+const sunPlanet = (pl_rade, pl_bmasse, pl_insol, pl_orbeccen) => ({
+  ...SUN,
+  pl_rade,
+  pl_bmasse,
+  pl_insol,
+  pl_orbeccen,
+})
+
+export const EARTH = sunPlanet(1, 1, 1, 0.017)
+export const VENUS = sunPlanet(0.95, 0.815, 1.91, 0.007)
+export const JUPITER = sunPlanet(11.2, 318, 0.037, 0.049)
+
+export const inputsOf = (row) => resolveInputs(planetFromRow(row))
+export const scoreOf = (row) => scoreInputs(inputsOf(row))
+export const resultOf = (row) => describeResult(planetFromRow(row), scoreOf(row), i18n.t)
+export const explanationOf = (row) => explainScore(planetFromRow(row), scoreOf(row), i18n.t)
+
+/** Evenly spread on a log scale. fast-check's own doubles crowd at the ends of a range. */
+export const logBetween = (low, high) =>
+  fc.noBias(fc.integer({ min: 0, max: 1e6 })).map((step) => low * (high / low) ** (step / 1e6))
+
+const orMissing = (value, freq = 4) => fc.option(value, { freq })
+
+/** Rows in and around the habitable zone, where a score is most sensitive, with gaps. */
+export const nearMissRow = fc.record({
+  pl_rade: orMissing(logBetween(0.3, 3.5)),
+  pl_bmasse: orMissing(logBetween(0.05, 60)),
+  pl_insol: orMissing(logBetween(0.08, 4), 2),
+  pl_eqt: orMissing(logBetween(110, 480), 2),
+  pl_orbsmax: orMissing(logBetween(0.1, 1.5), 2),
+  pl_orbeccen: orMissing(logBetween(0.05, 0.95)),
+  st_teff: orMissing(logBetween(2300, 8000), 10),
+  st_rad: orMissing(logBetween(0.3, 1.2)),
+  st_lum: orMissing(logBetween(0.02, 1.5).map(Math.log10), 2),
+  st_age: orMissing(logBetween(0.1, 13)),
+})
+
+const anyCell = fc.oneof(
+  fc.constantFrom(null, 0, 1, -1, Number.MIN_VALUE, Number.MAX_VALUE, '1'),
+  fc.double(),
+  logBetween(1e-4, 1e5)
+)
+const ANY_COLUMNS = `pl_rade pl_radelim pl_bmasse pl_bmasselim pl_insol pl_eqt pl_orbper pl_orbsmax
+  pl_orbeccen pl_orbeccenlim tran_flag cb_flag st_teff st_rad st_mass st_lum st_age sy_dist sy_snum
+  sy_pnum`.split(/\s+/)
+
+/** Rows with any mix of missing, extreme and wrongly typed values. */
+export const wildRow = fc.record(Object.fromEntries(ANY_COLUMNS.map((name) => [name, anyCell])))
