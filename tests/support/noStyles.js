@@ -1,1 +1,0 @@
-// Stands in for the Tailwind sheet, which only Metro can compile.
