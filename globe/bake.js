@@ -5,7 +5,7 @@ import { surfaceBakeShader } from './shaders/bake.js'
 import { RING_BAKE_SHADER, RING_TEXELS } from './shaders/rings.js'
 
 const FACES = 6
-const PREVIEW_SIZE = 128
+const PREVIEW_SIZE = 160
 const LARGEST_SIZE = 1024
 const SIZE_STEP = 128
 

@@ -22,11 +22,8 @@ function createRenderer(gl) {
   return renderer
 }
 
-/**
- * Draws one planet into a context, in one call a frame. `hasSoftEdges` is for a view whose top and
- * bottom are not the screen's. The benchmark passes its own `fragment` shader.
- */
-export function createScene(gl, look, { hasSoftEdges = false, fragment = frameShader(look) } = {}) {
+/** Draws a planet into a context, in one call a frame. The benchmark passes its own shader. */
+export function createScene(gl, look, fragment = frameShader(look)) {
   const { drawingBufferWidth: width, drawingBufferHeight: height } = gl
   const { radius } = frameGlobe(look, width, height)
   const renderer = createRenderer(gl)
@@ -55,13 +52,12 @@ export function createScene(gl, look, { hasSoftEdges = false, fragment = frameSh
 
   function place({ yaw, pitch, zoom, cloudDrift }) {
     const pixelSize = 1 / (radius * zoom)
-    const edgeFade = EDGE_FADE + EDGE_FADE_PER_ZOOM * Math.max(0, zoom - 1)
     rotation.makeRotationFromEuler(angles.set(pitch, yaw, -look.lean))
     uniforms.planetToView.value.setFromMatrix4(rotation)
     uniforms.cloudTurn.value.set(Math.cos(cloudDrift), Math.sin(cloudDrift))
     uniforms.halfView.value.set((width / 2) * pixelSize, (height / 2) * pixelSize)
     uniforms.pixelSize.value = pixelSize
-    uniforms.edgeFade.value = hasSoftEdges ? edgeFade : 0
+    uniforms.edgeFade.value = EDGE_FADE + EDGE_FADE_PER_ZOOM * Math.max(0, zoom - 1)
   }
 
   return {

@@ -3,11 +3,13 @@ import { isLittleKnown } from './visual.js'
 
 const kindOf = (visual) => (isLittleKnown(visual) ? 'unknown' : visual.type)
 
-/** The line under the globe. The radius, in Earths, is null when it is unknown. */
+/** The two lines under the globe. The radius, in Earths, is null when it is unknown. */
 export function wordCaption(visual, radius, t) {
   const size = radius === null ? undefined : formatSignificant(radius, 2)
-  const type = t(`globe:types.${kindOf(visual)}`)
-  return t('globe:caption', { type, size, context: size && 'sized' })
+  return {
+    type: t(`globe:types.${kindOf(visual)}`),
+    detail: t('globe:detail', { size, context: size && 'sized' }),
+  }
 }
 
 /** What a screen reader says in place of the picture. */

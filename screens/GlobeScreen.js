@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { GlobeCaption } from '../components/globe/GlobeCaption.js'
 import { GlobeControls } from '../components/globe/GlobeControls.js'
 import { GlobeView } from '../components/globe/GlobeView.js'
 import { useGlobe } from '../components/globe/useGlobe.js'
 import { IconButton } from '../components/IconButton.js'
-import { Caption, Title } from '../components/Typography.js'
-
-const MARGIN = 16
+import { Title } from '../components/Typography.js'
 
 export function GlobeScreen({ navigation, route }) {
   const { planet, visual } = route.params
   const { t } = useTranslation()
-  const insets = useSafeAreaInsets()
+  const { top, bottom } = useSafeAreaInsets()
   const globe = useGlobe(planet, visual)
   const { motion } = globe
   const [zoom, setZoom] = useState(1)
@@ -31,24 +30,18 @@ export function GlobeScreen({ navigation, route }) {
   }
 
   return (
-    <View className='flex-1 bg-space'>
-      <GlobeView globe={globe} onPinchEnd={noteZoom} />
-      <View
-        className='absolute inset-x-0 top-0 flex-row items-center gap-4 px-4'
-        style={{ paddingTop: insets.top + MARGIN }}
-      >
+    <View className='flex-1 bg-space' style={{ paddingTop: top, paddingBottom: bottom }}>
+      <View className='flex-row items-center gap-4 px-4 pt-2'>
         <Title className='flex-1' numberOfLines={2}>
           {planet.name}
         </Title>
-        <View className='self-start rounded-full bg-raised/70'>
+        <View className='rounded-full bg-raised/70'>
           <IconButton icon='close' label={t('globe:close')} onPress={() => navigation.goBack()} />
         </View>
       </View>
-      <View
-        className='absolute inset-x-0 bottom-0 gap-3 bg-space/80 px-4 pt-3'
-        style={{ paddingBottom: insets.bottom + MARGIN }}
-      >
-        <Caption className='text-center'>{globe.caption}</Caption>
+      <GlobeView globe={globe} onPinchEnd={noteZoom} />
+      <View className='gap-3 px-4 pb-4'>
+        <GlobeCaption {...globe.caption} />
         <GlobeControls zoom={zoom} onZoom={zoomTo} onReset={resetView} />
       </View>
     </View>

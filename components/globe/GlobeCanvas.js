@@ -13,13 +13,13 @@ const WEB_CONTEXT = { antialias: false, depth: false }
 const loadScene = () => require('../../globe/scene.js')
 
 /** One look at one size: a phone's drawing buffer cannot be resized, so give it a new key. */
-export function GlobeCanvas({ globe, radius, isRunning, hasSoftEdges }) {
+export function GlobeCanvas({ globe, radius, isRunning }) {
   const { look, motion, description } = globe
   const [status, setStatus] = useState('baking')
   const [player] = useState(() =>
     createPlayer({
       motion,
-      createScene: (gl) => loadScene().createScene(gl, look, { hasSoftEdges }),
+      createScene: (gl) => loadScene().createScene(gl, look),
       onStatus: setStatus,
     })
   )

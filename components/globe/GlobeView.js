@@ -36,7 +36,6 @@ export function GlobeView({ globe, isActive = true, isInScrollView = false, onPi
             globe={globe}
             radius={radius}
             isRunning={isActive && isInFront}
-            hasSoftEdges={isInScrollView}
           />
         )}
       </View>

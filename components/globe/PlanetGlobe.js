@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 
 import { IconButton } from '../IconButton.js'
-import { Caption } from '../Typography.js'
+import { GlobeCaption } from './GlobeCaption.js'
 import { GlobeView } from './GlobeView.js'
 import { useGlobe } from './useGlobe.js'
 
@@ -19,11 +19,15 @@ export function PlanetGlobe({ planet, visual, isActive, onExpand }) {
     <View>
       <View style={{ height: Math.min(TALLEST, Math.round(screen.height * SHARE_OF_SCREEN)) }}>
         <GlobeView globe={globe} isActive={isActive} isInScrollView />
-        <View className='absolute bottom-0 right-4 rounded-full bg-panel/70'>
+      </View>
+      <View className='flex-row items-center gap-3 px-4'>
+        <View className='flex-1'>
+          <GlobeCaption {...globe.caption} />
+        </View>
+        <View className='rounded-full bg-panel/70'>
           <IconButton icon='expand-outline' label={t('globe:expand')} onPress={onExpand} />
         </View>
       </View>
-      <Caption className='px-4 pt-2 text-center'>{globe.caption}</Caption>
     </View>
   )
 }

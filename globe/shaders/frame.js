@@ -135,7 +135,7 @@ void main() {
     color = mix(color, vec4(toScreen(lightPlanet(normal)), 1.0), coverage);
   }
   color = withRings(color);
-  color *= smoothstep(0.0, max(edgeFade, 1e-4), 1.0 - abs(point.y) / halfView.y);
+  color *= smoothstep(0.0, edgeFade, 1.0 - abs(point.y) / halfView.y);
   // Phones and browsers alike expect colour premultiplied by alpha.
   pixel = vec4(clamp(color.rgb + dither(), 0.0, color.a), color.a);
 }`

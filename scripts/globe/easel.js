@@ -19,7 +19,7 @@ vec4 readMap(vec3 p, float footprint) {
 }`
 
 /** A scene on a canvas of its own. Each draw reads a pixel back, which waits for the GPU. */
-function openStage({ visual, climate }, { width, height, pose, hasSoftEdges, isBaked = true }) {
+function openStage({ visual, climate }, { width, height, pose, isBaked = true }) {
   const canvas = Object.assign(document.createElement('canvas'), { width, height })
   const gl = canvas.getContext('webgl2', { antialias: false, depth: false })
   gl.endFrameEXP = () => {}
@@ -29,17 +29,18 @@ function openStage({ visual, climate }, { width, height, pose, hasSoftEdges, isB
   const pixel = new Uint8Array(4)
   let scene = null
 
-  function draw() {
-    scene ??= createScene(gl, look, { hasSoftEdges, fragment })
-    scene.draw(view)
+  function draw(drawnPose = view) {
+    scene ??= createScene(gl, look, fragment)
+    scene.draw(drawnPose)
     gl.readPixels(0, 0, 1, 1, gl.RGBA, gl.UNSIGNED_BYTE, pixel)
   }
 
   return {
     canvas,
     draw,
+    /** Finishes the bake, behind frames too small to cost anything. */
     sharpen() {
-      do draw()
+      do draw({ ...view, zoom: 0.01 })
       while (!scene.isSharp())
     },
     close() {
@@ -53,6 +54,7 @@ function openStage({ visual, climate }, { width, height, pose, hasSoftEdges, isB
 export function paint(subject, view) {
   const stage = openStage(subject, view)
   stage.sharpen()
+  stage.draw()
   const picture = stage.canvas.toDataURL()
   stage.close()
   return picture

@@ -1,0 +1,141 @@
+import { syntheticRows } from '../../scripts/standIn/syntheticRows.js'
+import { expect, test } from './support/globeFixtures.js'
+import { litRadius, meanColor, square } from './support/globePixels.js'
+
+const FRAMES = 10
+const ONE_DRAW_A_FRAME = { draws: FRAMES, commits: 0 }
+
+test('a frame is one draw and no React render, and none is drawn out of sight', async ({
+  app,
+  page,
+  globe,
+  openGlobe,
+}) => {
+  const scrollTo = (top) =>
+    page.getByTestId('planet-page').evaluate((list, y) => (list.scrollTop = y), top)
+  const setHidden = (isHidden) =>
+    page.evaluate(
+      (value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+        document.dispatchEvent(new Event('visibilitychange'))
+      },
+      isHidden ? 'hidden' : 'visible'
+    )
+  const expectDraws = (draws) =>
+    expect.poll(() => globe.during(FRAMES), { timeout: 60_000 }).toEqual({ draws, commits: 0 })
+
+  await openGlobe('GJ 436 b')
+  expect((await globe.totals()).commits).toBeGreaterThan(0)
+  await expectDraws(FRAMES)
+
+  await scrollTo(600)
+  await expectDraws(0)
+  await scrollTo(0)
+  await expectDraws(FRAMES)
+
+  await setHidden(true)
+  await expectDraws(0)
+  await setHidden(false)
+  await expectDraws(FRAMES)
+
+  await app.button('Note').tap()
+  await expectDraws(0)
+})
+
+test('a lost context brings the disc, and a restored one a single loop', async ({
+  page,
+  globe,
+  openGlobe,
+}) => {
+  await openGlobe('GJ 436 b')
+  const radius = litRadius(await globe.picture())
+  const disc = page.getByTestId('flat-globe')
+  const control = await globe.view
+    .locator('canvas')
+    .evaluateHandle((canvas) => canvas.getContext('webgl2').getExtension('WEBGL_lose_context'))
+
+  for (let loss = 0; loss < 2; loss++) {
+    await control.evaluate((context) => context.loseContext())
+    await expect(disc).toBeVisible()
+    expect((await globe.during(FRAMES)).draws).toBe(0)
+
+    await control.evaluate((context) => context.restoreContext())
+    await expect(disc).toBeHidden()
+    await globe.untilSharp()
+    expect(await globe.during(FRAMES)).toEqual(ONE_DRAW_A_FRAME)
+  }
+  expect(Math.abs(litRadius(await globe.picture()) - radius)).toBeLessThanOrEqual(2)
+})
+
+for (const [browser, lacking] of [
+  ['only WebGL 1', 'webgl2'],
+  ['no WebGL', 'webgl'],
+]) {
+  test(`with ${browser}, a disc in the planet’s colour stands in`, async ({
+    app,
+    page,
+    globe,
+    openGlobe,
+  }) => {
+    await page.addInitScript((refused) => {
+      const { getContext } = HTMLCanvasElement.prototype
+      HTMLCanvasElement.prototype.getContext = function (kind, options) {
+        return kind.includes(refused) ? null : getContext.call(this, kind, options)
+      }
+    }, lacking)
+    await openGlobe('Kepler-10 b')
+
+    const picture = await globe.picture()
+    const [red, green, blue] = meanColor(picture, square(0, 0, 40))
+    expect(red).toBeGreaterThan(2 * Math.max(green, blue, 50))
+    expect(litRadius(picture)).toBeGreaterThan(120)
+    await app.writeNote('The rest still works')
+  })
+}
+
+test('100 planets opened and closed leave no context, loop, listener or heap', async ({
+  app,
+  archive,
+  page,
+  globe,
+}) => {
+  const WARM_UP = 20
+  const MEGABYTE = 2 ** 20
+  test.setTimeout(600_000)
+  await page.setViewportSize({ width: 320, height: 400 })
+  await page.emulateMedia({ reducedMotion: 'reduce' })
+  const session = await page.context().newCDPSession(page)
+  await session.send('Performance.enable')
+
+  async function visit(rows) {
+    for (const { pl_name: name } of rows) {
+      const { draws } = await globe.totals()
+      await app.searchBox.fill(name)
+      await app.searchBox.press('Enter')
+      await app.row(name).dispatchEvent('click')
+      await page.waitForFunction((before) => window.globeWatch.totals().draws > before, draws)
+      await app.button('Back').dispatchEvent('click')
+      await globe.view.waitFor({ state: 'detached' })
+    }
+  }
+  async function leftOver() {
+    await globe.during(FRAMES)
+    await session.send('HeapProfiler.collectGarbage')
+    const { metrics } = await session.send('Performance.getMetrics')
+    const metric = (name) => metrics.find((entry) => entry.name === name).value
+    const totals = await globe.totals()
+    return { ...totals, listeners: metric('JSEventListeners'), heap: metric('JSHeapUsedSize') }
+  }
+
+  archive.rows = syntheticRows(100)
+  await app.launch()
+  await visit(archive.rows.slice(0, WARM_UP))
+  const early = await leftOver()
+  await visit(archive.rows.slice(WARM_UP))
+  const late = await leftOver()
+
+  expect(late).toMatchObject({ contexts: 100, liveContexts: 0, requests: 0 })
+  expect(late.keptContexts).toBeLessThanOrEqual(1)
+  expect(late.listeners).toBeLessThanOrEqual(early.listeners)
+  expect(late.heap - early.heap).toBeLessThan(2 * MEGABYTE)
+})

@@ -1,0 +1,99 @@
+import { WORLD_TYPES } from '../../globe/look.js'
+import { createMotion } from '../../globe/motion.js'
+import { createScene } from '../../globe/scene.js'
+import { lookOf } from '../support/glLooks.js'
+import { createPhoneContext } from '../support/glPhone.js'
+
+const DOM = ['document', 'Image', 'HTMLCanvasElement', 'OffscreenCanvas', 'createImageBitmap']
+const DRAWS = /^draw(Arrays|Elements)/
+const CASES = [...WORLD_TYPES.map((type) => [type, false]), ['gas-giant', true]]
+
+function bakedScene(look, phone = createPhoneContext()) {
+  const { pose } = createMotion(look.restingPitch)
+  const scene = createScene(phone.gl, look)
+  while (!scene.isSharp()) scene.draw(pose)
+  return { phone, scene, pose }
+}
+
+describe('the stand-in for a phone', () => {
+  const { gl } = createPhoneContext()
+
+  test.each([
+    ['canvas', () => gl.canvas],
+    ['fenceSync', () => gl.fenceSync()],
+    ['renderbufferStorageMultisample', () => gl.renderbufferStorageMultisample()],
+    ['compressedTexImage2D', () => gl.compressedTexImage2D()],
+    ['UNPACK_PREMULTIPLY', () => gl.pixelStorei(gl.UNPACK_PREMULTIPLY_ALPHA_WEBGL, true)],
+    ['TEXTURE_BINDING_2D', () => gl.getParameter(gl.TEXTURE_BINDING_2D)],
+  ])('refuses %s', (name, use) => expect(use).toThrow(new RegExp(`lacks .*${name}`)))
+
+  test('has no DOM round it', () => expect(DOM.filter((name) => name in global)).toEqual([]))
+})
+
+describe.each(CASES)('a scene of type %s, rings %s', (type, rings) => {
+  const look = lookOf(type, { rings })
+
+  test('lives and dies on what a phone has, and deletes all that it made', () => {
+    const { phone, scene } = bakedScene(look)
+    const bakes = phone.callsTo(/^framebufferTexture2D$/).map(({ args }) => args[3])
+    scene.dispose()
+
+    const deleted = phone.callsTo(/^deleteTexture$/).map(({ args }) => args[0])
+    expect(bakes.filter((texture) => !deleted.includes(texture))).toEqual([])
+    for (const kind of ['Program', 'Framebuffer', 'Buffer', 'VertexArray']) {
+      const count = (verb) => phone.callsTo(new RegExp(`^${verb}${kind}$`)).length
+      expect([kind, count('delete')]).toEqual([kind, count('create')])
+    }
+  })
+
+  test('draws a frame in one call, and neither makes anything nor waits for an answer', () => {
+    const { phone, scene, pose } = bakedScene(look)
+    phone.calls.length = 0
+    scene.draw({ ...pose, yaw: 1, zoom: 2 })
+
+    expect(phone.callsTo(DRAWS)).toHaveLength(1)
+    expect(phone.callsTo(/^(create|get|is|check|read|tex|buffer|bindFramebuffer)/)).toEqual([])
+    expect(phone.calls.at(-1).name).toBe('endFrameEXP')
+  })
+})
+
+test('bakes into RGBA8 only, at a size that every WebGL2 phone allows', () => {
+  const { phone } = bakedScene(lookOf('gas-giant', { rings: true }))
+  const images = phone.callsTo(/^texImage2D$/).filter(({ args }) => args[3] > 1)
+
+  expect(new Set(images.map(({ args }) => args[2]))).toEqual(new Set([phone.gl.RGBA8]))
+  expect(Math.max(...images.map(({ args }) => args[3]))).toBe(1024)
+})
+
+test('shows a first frame before the sharp bake, which then takes one strip a frame', () => {
+  const phone = createPhoneContext()
+  const scene = createScene(phone.gl, lookOf('lava'))
+  const { pose } = createMotion(0)
+  scene.draw(pose)
+  expect([phone.frames(), scene.isSharp()]).toEqual([1, false])
+
+  let texels = 0
+  while (!scene.isSharp()) {
+    phone.calls.length = 0
+    scene.draw(pose)
+    const [, , width, height] = phone.callsTo(/^scissor$/)[0].args
+    expect(phone.callsTo(DRAWS)).toHaveLength(2)
+    expect(width * height).toBeLessThanOrEqual(2 ** 17)
+    texels += width * height
+  }
+  expect(texels).toBe(6 * 1024 ** 2)
+})
+
+test('says why when the driver refuses a shader', () => {
+  const { gl } = createPhoneContext({ canLink: false })
+  expect(() => createScene(gl, lookOf('ice'))).toThrow('The driver refused the program.')
+})
+
+test('can still be drawn and disposed of after Android destroys its context', () => {
+  const { phone, scene, pose } = bakedScene(lookOf('ocean'))
+  phone.destroy()
+  expect(() => {
+    scene.draw(pose)
+    scene.dispose()
+  }).not.toThrow()
+})

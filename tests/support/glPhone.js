@@ -1,0 +1,126 @@
+import { readdirSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+// React Native defines this, and three's renderer uses it when it is disposed of.
+global.self ??= global
+
+const SOURCES = 'node_modules/expo-gl/common'
+const read = (file) => readFileSync(join(SOURCES, file), 'utf8')
+const captures = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1])
+
+// What a phone has is read from expo-gl's own native code, so that it follows an upgrade.
+const NATIVE_CODE = readdirSync(SOURCES)
+  .filter((file) => /^EXWebGLMethods.*\.cpp$/.test(file))
+  .map(read)
+  .join('\n')
+const UNIMPLEMENTED = captures(NATIVE_CODE, /^UNIMPL_NATIVE_METHOD\((\w+)/gm)
+const METHODS = captures(read('EXWebGLMethods.def'), /^NATIVE_(?:WEBGL2_)?METHOD\((\w+)/gm).filter(
+  (name) => !UNIMPLEMENTED.includes(name)
+)
+const casesIn = (pattern) => captures(NATIVE_CODE.match(pattern)[0], /case GL_(\w+)/g)
+const STORAGE_OPTIONS = casesIn(/NATIVE_METHOD\(pixelStorei\)[^]*?default:/)
+const UNREADABLE_PARAMETERS = casesIn(/\/\/ Unimplemented\.\.\.[^]*?throw/)
+
+/** Spaced out, because three adds a unit's or a face's number to some of them. */
+const CONSTANT_SPACING = 100
+const CONSTANT_NAMES = captures(read('EXWebGLConstants.def'), /^GL_CONSTANT\((\w+)/gm)
+const CONSTANTS = Object.fromEntries(
+  CONSTANT_NAMES.map((name, index) => [name, (index + 1) * CONSTANT_SPACING])
+)
+const nameOf = (value) => CONSTANT_NAMES[value / CONSTANT_SPACING - 1]
+
+const UNIFORM_TYPES = {
+  int: 0x1404,
+  float: 0x1406,
+  vec2: 0x8b50,
+  vec3: 0x8b51,
+  mat3: 0x8b5b,
+  sampler2D: 0x8b5e,
+  samplerCube: 0x8b60,
+}
+
+function uniformsOf({ shaders }) {
+  const source = shaders.map((shader) => shader.source).join('\n')
+  return [...source.matchAll(/uniform (\w+) (\w+);/g)].map(([, type, name]) => ({
+    name,
+    type: UNIFORM_TYPES[type],
+    size: 1,
+  }))
+}
+
+function refuse(what) {
+  throw new Error(`expo-gl lacks ${what} on phones`)
+}
+
+/** Just enough of an answer for three to go on. Nothing is compiled or drawn. */
+const answers = ({ canLink }) => ({
+  getContextAttributes: () => ({ alpha: true, premultipliedAlpha: false }),
+  getExtension: () => null,
+  getShaderPrecisionFormat: () => ({ precision: 23 }),
+  getParameter(parameter) {
+    const name = nameOf(parameter)
+    if (UNREADABLE_PARAMETERS.includes(name)) refuse(`getParameter(${name})`)
+    if (name === 'VERSION') return 'OpenGL ES 3.0'
+    return ['SCISSOR_BOX', 'VIEWPORT'].includes(name) ? new Int32Array(4) : 2048
+  },
+  pixelStorei(option) {
+    if (!STORAGE_OPTIONS.includes(nameOf(option))) refuse(`pixelStorei(${nameOf(option)})`)
+  },
+  createProgram: () => ({ shaders: [] }),
+  shaderSource: (shader, source) => Object.assign(shader, { source }),
+  attachShader: (program, shader) => program.shaders.push(shader),
+  getProgramInfoLog: () => (canLink ? '' : 'The driver refused the program.'),
+  getShaderInfoLog: () => '',
+  getProgramParameter: (program, parameter) =>
+    ({ LINK_STATUS: canLink, ACTIVE_UNIFORMS: uniformsOf(program).length, ACTIVE_ATTRIBUTES: 1 })[
+      nameOf(parameter)
+    ],
+  getActiveUniform: (program, index) => uniformsOf(program)[index],
+  getUniformLocation: (_, name) => name,
+  getActiveAttrib: () => ({ name: 'position', type: UNIFORM_TYPES.vec3 }),
+  getAttribLocation: () => 0,
+})
+
+/**
+ * A stand-in for the context that expo-gl makes on a phone: `gl` throws on whatever that one
+ * lacks, `canvas` included. `calls` lists what was asked of it.
+ */
+export function createPhoneContext({ supportsWebGL2 = true, canLink = true } = {}) {
+  const calls = []
+  const answer = answers({ canLink })
+  let isDestroyed = false
+  const method = (name) => {
+    const reply = answer[name] ?? (() => (name.startsWith('create') ? {} : null))
+    return (...args) => {
+      if (args.includes(undefined)) refuse(`${name}() of undefined`)
+      calls.push({ name, args })
+      return isDestroyed ? undefined : reply(...args)
+    }
+  }
+  const members = {
+    ...CONSTANTS,
+    ...Object.fromEntries(METHODS.map((name) => [name, method(name)])),
+    drawingBufferWidth: 1170,
+    drawingBufferHeight: 963,
+    supportsWebGL2,
+  }
+  const callsTo = (pattern) => calls.filter(({ name }) => pattern.test(name))
+
+  return {
+    gl: new Proxy(members, {
+      get: (_, name) => (name in members ? members[name] : refuse(String(name))),
+    }),
+    calls,
+    callsTo,
+    frames: () => callsTo(/^endFrameEXP$/).length,
+    /** The last value that a uniform was given. */
+    uniform: (name) =>
+      callsTo(/^uniform/)
+        .findLast(({ args }) => args[0] === name)
+        .args.slice(1),
+    /** As Android does when another screen covers the view: from now on, calls return nothing. */
+    destroy() {
+      isDestroyed = true
+    },
+  }
+}
