@@ -3,26 +3,33 @@ import { resolveInputs } from '../habitability/inputs.js'
 import { scoreInputs } from '../habitability/score.js'
 import { orderBy, sortNames } from './order.js'
 import { FACTORS, RESULT_FIELDS, VISUAL_FIELDS } from './parts.js'
-import { planetAt, tableFromRows } from './planet.js'
+import { planetCursor, tableFromRows } from './planet.js'
 import { rowsByName } from './reply.js'
+import { searchKeysOf } from './search.js'
 import { joinPages, tableOf } from './table.js'
+
+/** Raise this when visuals, search keys or sort orders change, so that stored ones are redone. */
+export const BUILD_REVISION = 1
 
 const ROWS_PER_STEP = 100
 
 // Finer than any bar can show, and far shorter to store.
 const shorten = (share) => (share === null ? null : Math.round(share * 1e4) / 1e4)
 
-function deriveColumns(table, start, end) {
+function deriveColumns(moveTo, start, end) {
+  const names = []
   const scores = []
   const visuals = []
   for (let row = start; row < end; row++) {
-    const planet = planetAt(table, row)
+    const planet = moveTo(row)
     const inputs = resolveInputs(planet)
     const score = scoreInputs(inputs)
+    names.push(planet.name)
     scores.push(score)
     visuals.push(describeVisual(planet.name, inputs, score.atmosphereScore))
   }
   const columns = {
+    searchKey: searchKeysOf(names),
     ...tableOf(scores, [...RESULT_FIELDS, 'output']),
     ...tableOf(visuals, VISUAL_FIELDS),
   }
@@ -41,10 +48,11 @@ function* inSteps(count, progressFrom, progressTo, makePage) {
 
 const READ_SHARE = 0.3
 
-/** Gives a table of planets its results, visuals and sort orders, in place of any it had. */
-export function* scoreTable(table) {
+/** Gives a table of planets its results, visuals and index, in place of any it had. */
+export function* deriveTable(table) {
+  const moveTo = planetCursor(table)
   const { output, ...derived } = yield* inSteps(table.name.length, READ_SHARE, 1, (start, end) =>
-    deriveColumns(table, start, end)
+    deriveColumns(moveTo, start, end)
   )
   yield 1
   const byScore = orderBy(output, -1)
@@ -61,5 +69,5 @@ export function* buildTable(rows) {
   const planets = yield* inSteps(names.length, 0, READ_SHARE, (start, end) =>
     tableFromRows(names.slice(start, end).map((name) => byName.get(name)))
   )
-  return yield* scoreTable(planets)
+  return yield* deriveTable(planets)
 }

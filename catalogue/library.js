@@ -2,13 +2,17 @@
 // Either way it is its metadata, a searchable list and the whole table.
 import { MODEL_VERSION } from '../habitability/score.js'
 import { runAtOnce, runInSlices } from '../utils/slices.js'
-import { buildTable, scoreTable } from './build.js'
+import { BUILD_REVISION, buildTable, deriveTable } from './build.js'
 import { CatalogueError } from './CatalogueError.js'
 import { SOURCE_TABLE } from './columns.js'
 import { createList } from './list.js'
 import { packTable, unpackTable } from './pack.js'
 import { FIRST_PARTS, LATER_PARTS } from './parts.js'
 import { readMeta, readParts, sweep, writeCatalogue } from './storage.js'
+
+const VERSIONS = { modelVersion: MODEL_VERSION, buildRevision: BUILD_REVISION }
+
+const isCurrent = (meta) => Object.keys(VERSIONS).every((key) => meta[key] === VERSIONS[key])
 
 async function storeTable(store, table, meta) {
   await writeCatalogue(store, await runInSlices(packTable(table)), meta)
@@ -21,15 +25,15 @@ export async function installCatalogue(store, rows, onProgress) {
     fetchedAt: new Date().toISOString(),
     planetCount: table.name.length,
     sourceVersion: SOURCE_TABLE,
-    modelVersion: MODEL_VERSION,
+    ...VERSIONS,
   }
   await storeTable(store, table, meta)
   return { meta, list: createList(table), table }
 }
 
 async function rescore(store, oldMeta, oldTable) {
-  const table = await runInSlices(scoreTable(oldTable))
-  const meta = { ...oldMeta, modelVersion: MODEL_VERSION }
+  const table = await runInSlices(deriveTable(oldTable))
+  const meta = { ...oldMeta, ...VERSIONS }
   // Without room to store the new scores they are still shown, and worked out again next time.
   await storeTable(store, table, meta).catch(() => {})
   return { meta, list: createList(table), table }
@@ -47,7 +51,7 @@ export async function openCatalogue(store, onList) {
       unpackTable(await readParts(store, meta, parts), meta.planetCount)
 
     const listed = runAtOnce(await unpack(FIRST_PARTS))
-    const early = meta.modelVersion === MODEL_VERSION ? { meta, list: createList(listed) } : null
+    const early = isCurrent(meta) ? { meta, list: createList(listed) } : null
     if (early) await onList?.(early)
 
     const table = { ...listed, ...(await runInSlices(await unpack(LATER_PARTS))) }

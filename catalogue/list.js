@@ -16,7 +16,7 @@ function methodsByCount(column) {
 export function createList(table) {
   return {
     table,
-    names: indexNames(table.name),
+    names: indexNames(table),
     methods: methodsByCount(table.discoveryMethod),
   }
 }

@@ -20,12 +20,12 @@ const unlisted = (fields) => fields.filter((field) => !LISTED.includes(field))
 /** The catalogue is one table, in name order. It is stored in these parts, by column. */
 export const PARTS = {
   list: LISTED,
-  orders: ['byDistance', 'byYear', 'byScore'],
+  index: ['searchKey', 'byDistance', 'byYear', 'byScore'],
   planets: unlisted(COLUMNS.map(({ field }) => field)),
   results: unlisted(RESULT_FIELDS),
   visuals: unlisted(VISUAL_FIELDS),
 }
 
 /** What the list needs. The rest is read after the first paint. */
-export const FIRST_PARTS = ['list', 'orders']
+export const FIRST_PARTS = ['list', 'index']
 export const LATER_PARTS = Object.keys(PARTS).filter((part) => !FIRST_PARTS.includes(part))

@@ -1,22 +1,28 @@
-import { MAY_HAVE_SPELLINGS, spellingsOf, spellOutGreek } from './spellings.js'
+import { spellingsOf, spellOutGreek } from './spellings.js'
 
 // Spacing, accents, and ASCII and typographic punctuation; all but the line feed.
 const IGNORED = /[\t -/:-@[-`{-¿\u02b9-\u036f\u2000-\u2bff\ufeff]/g
 
-/** Lower-case texts, one for each row, and the same as one string for a quick "is it anywhere". */
-const haystack = (joined) => ({ joined, rows: joined.split('\n') })
+// Room for every spelling of any real name. Some characters grow many times over when decomposed.
+const LONGEST_KEY = 500
 
 const squeeze = (text) => text.normalize('NFKD').toLowerCase().replace(IGNORED, '')
 
-/** Prepares names for searching. It works on one long string, which is quick without a JIT. */
-export function indexNames(names) {
+/** For each name, all its spellings without spacing or punctuation. The catalogue stores these. */
+export function searchKeysOf(names) {
   // Each spelling starts with a carriage return, so no match can run from one into the next.
-  const spelt = names.map((name) =>
-    MAY_HAVE_SPELLINGS.test(name) ? spellingsOf(name).join('\r') : name
-  )
+  const spelt = names.map((name) => spellingsOf(name).join('\r'))
+  // One long string is quicker than many short ones without a JIT.
+  const keys = squeeze(`\r${spelt.join('\n\r')}`).split('\n')
+  return keys.map((key) => key.slice(0, LONGEST_KEY))
+}
+
+/** Lower-case texts, one for each row, and the same as one string for a quick "is it anywhere". */
+export function indexNames({ name, searchKey }) {
+  const joined = name.join('\n').toLowerCase()
   return {
-    literal: haystack(names.join('\n').toLowerCase()),
-    loose: haystack(squeeze(`\r${spelt.join('\n\r')}`)),
+    literal: { joined, rows: joined.split('\n') },
+    loose: { joined: searchKey.join('\n'), rows: searchKey },
   }
 }
 

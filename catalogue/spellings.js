@@ -17,7 +17,7 @@ const FIRST_WORDS = new Map(
 )
 
 /** Quickly rules out the names, nearly all, that have only one spelling. */
-export const MAY_HAVE_SPELLINGS = /^(?:G[Jl]|[^ ]+ [A-Z][A-Za-z]{2}\b)/
+const MAY_HAVE_SPELLINGS = /^(?:G[Jl]|[^ ]+ [A-Z][A-Za-z]{2}\b)/
 
 function firstWordSpellings(word) {
   // "gam1" is also written without its 1, and "V0391" without its 0.
@@ -29,6 +29,7 @@ function firstWordSpellings(word) {
 
 /** Every way to write a name: "eps Eri b" is also "epsilon Eridani b". */
 export function spellingsOf(name) {
+  if (!MAY_HAVE_SPELLINGS.test(name)) return [name]
   const [first, second = '', ...rest] = name.split(' ')
   const seconds = CONSTELLATIONS.has(second) ? [second, CONSTELLATIONS.get(second)] : [second]
   const firsts = [...new Set(firstWordSpellings(first))]

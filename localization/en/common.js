@@ -95,7 +95,7 @@ export default {
     methodText: [
       'Each planet is rated on four things: whether it gets the right amount of starlight, whether it is small enough to have a surface, whether it could hold an atmosphere, and how steady its star is.',
       'A small model on this device turns those ratings and the planet’s measurements into a score from 0 to 100. It learned from simulated planets, judged by published limits of the habitable zone.',
-      '“Potentially habitable” means a score of 60 or more, with at least half marks for temperature and size. The score is not the chance of life.',
+      '“Potentially habitable” means a score of 60 or more, with at least half marks for temperature and size. The score is not an average of the four ratings, and not the chance of life.',
     ],
     privacy: 'Privacy',
     privacyText: [

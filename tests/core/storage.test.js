@@ -113,6 +113,13 @@ describe('scores from another model', () => {
     expect(JSON.parse(await store.getItem('exoplanets:meta'))).toMatchObject(catalogue.meta)
   })
 
+  test('are redone too when only the revision of the build differs', async () => {
+    const { store, catalogue } = await installed()
+    const meta = JSON.parse(await store.getItem('exoplanets:meta'))
+    await store.setItem('exoplanets:meta', JSON.stringify({ ...meta, buildRevision: 0 }))
+    expect((await openCatalogue(store)).meta).toMatchObject(catalogue.meta)
+  })
+
   test('are replaced on screen even with no room to store them', async () => {
     const { store, catalogue } = await storedByOlderModel()
     store.capacity = store.bytes()

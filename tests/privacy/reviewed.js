@@ -34,4 +34,4 @@ export const HOSTS = {
 
 /** The keys that docs/storage.md describes. */
 export const DOCUMENTED_KEY =
-  /^exoplanets:(meta|saved:.+|catalogue:\d+:(list|orders|planets|results|visuals):\d+)$/
+  /^exoplanets:(meta|saved:.+|catalogue:\d+:(list|index|planets|results|visuals):\d+)$/
