@@ -15,9 +15,12 @@ function score(text) {
 }
 
 test('prints one HabitabilityResult for each named planet', () => {
-  const { stdout, status } = score(`\ufeff${JSON.stringify([...SAMPLE_ROWS, SAMPLE_ROWS[0], {}])}`)
+  const { stdout, stderr, status } = score(
+    `\ufeff${JSON.stringify([...SAMPLE_ROWS, SAMPLE_ROWS[0], {}])}`
+  )
   const results = JSON.parse(stdout)
   expect(status).toBe(0)
+  expect(stderr).toBe('Rows skipped for a missing or repeated name: 2\n')
   expect(results.map(({ planetName }) => planetName)).toEqual(SAMPLE_ROWS.map((row) => row.pl_name))
   expect(results[1]).toEqual({
     planetName: 'TRAPPIST-1 e',
