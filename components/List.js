@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import { Keyboard } from 'react-native'
 
 import { WhileFocused } from './WhileFocused'
 
@@ -11,7 +12,8 @@ export function List(props) {
       <FlashList
         maintainVisibleContentPosition={KEEP_POSITION}
         keyboardShouldPersistTaps='handled'
-        keyboardDismissMode='on-drag'
+        // keyboardDismissMode would also end typing, in a browser, when a new query scrolls.
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={FOOT}
         {...props}
       />

@@ -16,10 +16,10 @@ const smallTargets = (page) =>
         .map((control) => control.ariaLabel ?? control.textContent)
     )
 
-/** Text that leaves the screen or its own box. The row of chips scrolls sideways by design. */
+/** Text that leaves the screen or its own box. Fields and chips scroll sideways by design. */
 const clippedText = (page) =>
   page
-    .locator('[dir=auto]:not([aria-hidden], [aria-label="Discovery method"] *)')
+    .locator('[dir=auto]:not(input, [aria-label="Discovery method"] *)')
     .filter({ visible: true })
     .evaluateAll((texts) =>
       texts
