@@ -1,3 +1,4 @@
+import { isLittleKnown } from '../globe/visual.js'
 import { PARTS } from './parts.js'
 import { toLightYears } from './planet.js'
 import { indexNames } from './search.js'
@@ -27,5 +28,9 @@ export const rowOf = (list, name) => list.table.name.indexOf(name)
 /** What a list shows of a planet. */
 export function summaryAt({ table }, row) {
   const summary = recordAt(table, PARTS.list, row)
-  return { ...summary, distanceLy: toLightYears(summary.distanceParsec) }
+  return {
+    ...summary,
+    kind: isLittleKnown(summary) ? 'unknown' : summary.type,
+    distanceLy: toLightYears(summary.distanceParsec),
+  }
 }

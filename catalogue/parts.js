@@ -12,8 +12,8 @@ const LISTED = [
   'distanceParsec',
   'total',
   'verdict',
+  'type',
   'baseColor',
-  'rings',
 ]
 const unlisted = (fields) => fields.filter((field) => !LISTED.includes(field))
 

@@ -1,14 +1,28 @@
 import { View } from 'react-native'
 
 import { colors } from '../utils/theme.js'
+import { Icon } from './Icon.js'
 
-/** A planet's colour, with a stroke through it if it has rings. With no planet, an empty circle. */
-export function PlanetDot({ color, hasRings }) {
-  const look = color ? { backgroundColor: color } : { borderWidth: 1, borderColor: colors.caption }
+// So that colour is not the only sign of the type.
+const SYMBOLS = {
+  ice: 'snow',
+  'temperate-rocky': 'earth',
+  desert: 'sunny',
+  lava: 'flame',
+  ocean: 'water',
+  'gas-giant': 'reorder-three',
+  'ice-giant': 'cloud',
+  unknown: 'help',
+}
+
+/** A planet's colour and kind. A planet that has left the catalogue has neither. */
+export function PlanetDot({ color = colors.caption, kind = 'unknown' }) {
   return (
-    <View className='w-6 items-center justify-center'>
-      <View className='h-4 w-4 rounded-full' style={look} />
-      {hasRings && <View className='absolute h-0.5 w-6 -rotate-[20deg] rounded-full bg-white/70' />}
+    <View
+      className='h-6 w-6 items-center justify-center rounded-full'
+      style={{ backgroundColor: color }}
+    >
+      <Icon name={SYMBOLS[kind]} size={14} color={`${colors.space}cc`} />
     </View>
   )
 }

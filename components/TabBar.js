@@ -34,7 +34,11 @@ export function TabBar({ state, navigation, insets }) {
     navigation.navigate(route.name)
   }
   return (
-    <View role='tablist' className='flex-row bg-sheet' style={{ paddingBottom: insets.bottom }}>
+    <View
+      role='tablist'
+      className='flex-row border-t border-panel bg-space'
+      style={{ paddingBottom: insets.bottom }}
+    >
       {state.routes.map((route, index) => (
         <Tab
           key={route.key}

@@ -15,6 +15,7 @@ function wordRow(planet, showsYear, t) {
   const spoken = [
     name,
     origin,
+    t(`globe:types.${planet.kind}`),
     total !== null && t('row.score', { total }),
     t(`habitability:classes.${verdict}`),
     figure && t('properties:units.lightYears', { figure }),
@@ -37,7 +38,7 @@ export const PlanetRow = memo(function PlanetRow({ list, row, showsYear, onOpen,
       onPress={() => onOpen(planet.name)}
       className='mx-4 mb-1.5 flex-row items-center gap-3 rounded-lg bg-panel/70 px-3 py-2.5 active:opacity-60'
     >
-      <PlanetDot color={planet.baseColor} hasRings={planet.rings} />
+      <PlanetDot color={planet.baseColor} kind={planet.kind} />
       <View className='flex-1 gap-0.5'>
         <Text className='type-heading'>{planet.name}</Text>
         <Text className='type-caption'>{origin}</Text>

@@ -102,6 +102,13 @@ describe('Explore', () => {
     expect(rowNames()).toContain('Kepler-16 b')
   })
 
+  test('a row says in words all that it shows', async () => {
+    await search('55 Cnc e')
+    expect(rowLabels()).toEqual([
+      '55 Cnc e, 55 Cnc · Radial Velocity, Lava world, habitability score 0, Unlikely, 41.1 light-years',
+    ])
+  })
+
   test('with no match, Clear filters clears them all', async () => {
     await press('Imaging', 'checkbox')
     await search('trappist')
