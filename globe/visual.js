@@ -8,18 +8,18 @@ const LITTLE_KNOWN_COLOR = '#8e8c8a'
 
 /** The globe's whole palette grows from one of these, so it agrees with the dot in the list. */
 const COLORS = {
-  ice: ['#2f6bdc', '#2a7fd0', '#2c8ad8', '#3a78e6', '#2458c8'],
+  ice: ['#2f6bdc', '#2a70d4', '#2562d6', '#3470e6', '#2458c8'],
   'temperate-rocky': ['#4f9d55', '#6fa04a', '#3f9a6a', '#86a04c', '#479447'],
   ocean: ['#1486cc', '#1294c6', '#1c78c8', '#14a0c4', '#188ed8'],
-  desert: ['#d6a35c', '#cf8350', '#dcb47c', '#c4754c', '#d2975f'],
+  desert: ['#d6a35c', '#cf8350', '#dcb488', '#c4704a', '#d2975f', '#c89878', '#d98a48'],
   lava: ['#ef3b24', '#f2441d', '#e62e28', '#f04c22', '#ea3420'],
-  'ice-giant': ['#7cc8e8', '#86d6d6', '#6aa4ee', '#8fa6ee', '#72cfc0', '#5a8ce6', '#5eb4e4'],
+  'ice-giant': ['#7cc8e8', '#86d6d6', '#6aa4ee', '#8fa6ee', '#70c8cc', '#5a8ce6', '#5eb4e4'],
 }
 
 /** Gas giants take the colour of whatever condenses at their temperature. */
 const GAS_GIANT_CLOUDS = [
-  { name: 'ammonia', belowK: 150, colors: ['#d2a06c', '#d6b070', '#c98e60', '#cfa078'] },
-  { name: 'water', belowK: 350, colors: ['#e0c89c', '#dcb99c', '#dfbf94', '#d8c490'] },
+  { name: 'ammonia', belowK: 150, colors: ['#d2a06c', '#d6aa70', '#c98e60', '#cfa078'] },
+  { name: 'water', belowK: 350, colors: ['#e0c89c', '#dcb99c', '#dfbf94', '#d8bc98'] },
   { name: 'clear', belowK: 800, colors: ['#7f9bd4', '#7c8fd0', '#76a0c8', '#8f94d2'] },
   { name: 'alkali', belowK: 1400, colors: ['#b08494', '#9a84ac', '#ba8480', '#a67c8c'] },
   { name: 'silicate', belowK: Infinity, colors: ['#dc8648', '#e09a48', '#d0744c', '#d88c5c'] },

@@ -64,7 +64,7 @@ await runCommand(async () => {
     await page.setContent(sheetHtml(columns))
     const sheet = page.locator('main')
     await sheet.screenshot({ path: SHEET })
-    await sheet.screenshot({ path: COMPACT_SHEET, scale: 'css', quality: 80 })
+    await sheet.screenshot({ path: COMPACT_SHEET, scale: 'css', quality: 70 })
   })
   console.log(`Wrote ${SHEET} and ${COMPACT_SHEET}`)
 })

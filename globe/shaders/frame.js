@@ -97,10 +97,13 @@ vec3 lightPlanet(vec3 normal) {
   Material surface = surfaceMaterial(map, p);
 
   // Ground that rises toward the star faces away from it.
-  float stride = 1.25 * max(footprint, texelAngle);
-  float rise = (readMap(p + starward * stride, footprint).a - map.a) * surface.relief / stride;
-  float slopeLight = clamp(rise, -0.45, 0.45) * smoothstep(-0.12, 0.12, height);
-  float light = daylight(height - slopeLight) * lightThroughRings(normal);
+  float tilt = 0.0;
+  if (surface.relief > 0.0) {
+    float stride = 1.25 * max(footprint, texelAngle);
+    float rise = (readMap(p + starward * stride, footprint).a - map.a) * surface.relief / stride;
+    tilt = clamp(rise, -0.45, 0.45) * smoothstep(-0.12, 0.12, height);
+  }
+  float light = daylight(height - tilt) * lightThroughRings(normal);
   light *= mix(1.0, sqrt(normal.z), limbDarkening);
 
   float mirror = max(dot(normal, normalize(toStar + TO_EYE)), 0.0);
@@ -128,7 +131,8 @@ void main() {
   float radius = length(point);
   vec3 normal = vec3(point / max(radius, 1.0), sqrt(max(1.0 - radius * radius, 0.0)));
   vec4 color = vec4(0.0);
-  if (radius > 1.0 - pixelSize && radius < ${GLOW_REACH}) color = lightRim(radius, normal);
+  bool isInRim = glow > 0.0 && radius > 1.0 - pixelSize && radius < ${GLOW_REACH};
+  if (isInRim) color = lightRim(radius, normal);
   // The margin keeps a limb pixel's neighbours in the branch, since derivatives need them.
   if (radius < 1.0 + 3.0 * pixelSize) {
     float coverage = clamp((1.0 - radius) / (1.4 * pixelSize) + 0.5, 0.0, 1.0);

@@ -62,8 +62,10 @@ vec4 withRings(vec4 planet) {
   vec3 axis = planetToView[1];
   vec3 hit = hitRingPlane(vec3(point, 0.0), TO_EYE);
   float radius = length(hit);
-  vec4 ring = ringAt(radius, max(fwidth(radius) * 0.8, 1e-4));
+  float blur = max(fwidth(radius) * 0.8, 1e-4);
+  if (radius < ringInner || radius > ringOuter) return planet;
 
+  vec4 ring = ringAt(radius, blur);
   float towardStar = dot(hit, toStar);
   float offShadowAxis = length(hit - towardStar * toStar);
   float light = towardStar > 0.0 ? 1.0 : smoothstep(0.975, 1.02, offShadowAxis);

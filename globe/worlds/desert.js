@@ -42,7 +42,7 @@ float dunes(vec3 p) {
 vec4 surfaceMap(vec3 p) {
   vec3 bent = p + 0.009 * eddies(p, 1.9);
   float grit = fractal(p * 16.0, 5, 0.66);
-  float uplift = fractal(bent * 1.25, 4, 0.55) + 0.07 * grit + highlandShare;
+  float uplift = fractal(bent * highlandScale, 4, 0.55) + 0.07 * grit + highlandShare;
   float highland = smoothstep(-0.02, 0.3, uplift);
   float mesas = 0.6 * smoothstep(0.02, 0.07, uplift) + 0.4 * smoothstep(0.3, 0.35, uplift);
   float crags = ridges(p * 4.5 + 9.0, 6) * highland;
@@ -69,10 +69,11 @@ export const desert = {
     sand: vary(base, { brightness: 0.97 }),
     paleSand: lighten(vary(base, { hue: 6 }), 0.26),
     rust: vary(base, { hue: between(-14, -4), brightness: 0.78 }),
-    darkRock: vary(base, { hue: between(-16, 4), saturation: 0.55, brightness: 0.42 }),
+    darkRock: vary(base, { hue: between(-16, 4), saturation: between(0.2, 0.9), brightness: 0.42 }),
     airColor: lighten(base, 0.35),
-    highlandShare: between(-0.06, 0.18),
-    cratering: between(0.1, 0.45),
+    highlandShare: between(-0.12, 0.26),
+    highlandScale: between(0.7, 1.7),
+    cratering: between(0, 0.5),
     limbDarkening: 0,
     haze: 0,
   }),

@@ -22,12 +22,12 @@ vec4 surfaceMap(vec3 p) {
   lanes += 0.5 * bell((fromSpot - 1.35) * 2.5) * smoothstep(0.0, 0.08, spot.y - p.y);
   float fibres = fractal(source * vec3(6.0, 48.0, 6.0) + 61.0, 4, 0.62);
   float cirrus = smoothstep(0.1, 0.95, lanes) * smoothstep(-1.0, 1.0, fibres) * (1.0 - p.y * p.y);
-  return vec4(mix(color, vec3(0.95, 0.98, 1.0), 0.85 * cirrus), 0.3 + 0.5 * cirrus + 0.05 * threads);
+  return vec4(mix(color, vec3(0.95, 0.98, 1.0), 0.85 * cirrus), 0.0);
 }`
 
 export const iceGiant = {
   map,
-  material: paintedMaterial({ relief: 0.002 }),
+  material: paintedMaterial({ relief: 0 }),
   traits: ({ base, between }) => ({
     deepAir: vary(base, { hue: between(4, 20), saturation: 1.5, brightness: 0.62 }),
     midAir: vary(base, { saturation: 1.15, brightness: 0.84 }),

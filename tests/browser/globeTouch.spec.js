@@ -31,15 +31,10 @@ async function expectSurfaceToFollow({ globe, touch }, dx, dy) {
   expect(shareOfDrag).toBeLessThan(1.1)
 }
 
-test.describe('with reduced motion, so that only a finger moves the globe', () => {
+test.describe('with reduced motion', () => {
   test.use({ reducedMotion: 'reduce' })
 
-  test('a planet of radius 11 is banded, and turns with the finger', async ({
-    page,
-    globe,
-    touch,
-    openGlobe,
-  }) => {
+  test('radius 11 is banded, and follows a drag', async ({ page, globe, touch, openGlobe }) => {
     await openGlobe(GAS_GIANT)
     const picture = await globe.picture()
     const stripesAt = (angle) => countStripes(picture, litRadius(picture), angle)
@@ -53,12 +48,7 @@ test.describe('with reduced motion, so that only a finger moves the globe', () =
     expect(await scrolled(page)).toBe(0)
   })
 
-  test('a vertical drag scrolls the page, and leaves the globe alone', async ({
-    page,
-    globe,
-    touch,
-    openGlobe,
-  }) => {
+  test('a vertical drag only scrolls', async ({ page, globe, touch, openGlobe }) => {
     await openGlobe(GAS_GIANT)
     const { draws } = await globe.totals()
     await touch.drag(await centreOf(globe.view), { dy: -60 })
@@ -90,12 +80,7 @@ test.describe('with reduced motion, so that only a finger moves the globe', () =
     expect(litRadius(await globe.picture())).toBeGreaterThan(100)
   })
 
-  test('a pinch zooms in step with the fingers, from 0.8× to 2×', async ({
-    page,
-    globe,
-    touch,
-    openGlobe,
-  }) => {
+  test('a pinch zooms from 0.8× to 2×', async ({ page, globe, touch, openGlobe }) => {
     // Wide enough to show the limb at 2×.
     await page.setViewportSize({ width: 560, height: 700 })
     await openGlobe(GAS_GIANT)
