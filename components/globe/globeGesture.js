@@ -21,14 +21,15 @@ function createDrag(motion, radius, isInScrollView) {
 }
 
 function createPinch(motion, onPinchEnd) {
-  let zoomPerScale = 1
+  // Babel gives each gesture callback its own copy of a variable, so they share an object.
+  const pinch = { zoomPerScale: 1 }
   return Gesture.Pinch()
     .withTestId('globe-pinch')
     .runOnJS(true)
     .onStart(({ scale }) => {
-      zoomPerScale = motion.pose.zoom / scale
+      pinch.zoomPerScale = motion.pose.zoom / scale
     })
-    .onUpdate(({ scale }) => motion.pinchTo(zoomPerScale * scale))
+    .onUpdate(({ scale }) => motion.pinchTo(pinch.zoomPerScale * scale))
     .onEnd(() => onPinchEnd?.())
 }
 

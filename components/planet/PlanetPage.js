@@ -16,6 +16,10 @@ export function PlanetPage({ details, bottom, onExpand }) {
   // The sheet starts below the fold, so the first paint does not wait for it.
   const sheetPlanet = useDeferredValue(planet, null)
 
+  const keepGlobeHeight = ({ nativeEvent: { layout } }) => {
+    // In a browser, a covered page reports no height.
+    if (layout.height > 0) globeHeight.current = layout.height
+  }
   return (
     <ScrollView
       testID='planet-page'
@@ -25,7 +29,7 @@ export function PlanetPage({ details, bottom, onExpand }) {
       }
       contentContainerStyle={{ paddingBottom: bottom + 16 }}
     >
-      <View onLayout={({ nativeEvent }) => (globeHeight.current = nativeEvent.layout.height)}>
+      <View onLayout={keepGlobeHeight}>
         <PlanetGlobe planet={planet} visual={visual} isActive={isGlobeInView} onExpand={onExpand} />
       </View>
       <View className='gap-3 px-4 pt-3'>

@@ -64,7 +64,9 @@ test.describe('with reduced motion', () => {
     openGlobe,
   }) => {
     await openGlobe(GAS_GIANT)
-    await app.button('Show the globe full screen').tap()
+    // The scroll's last event comes after the page is hidden, and must not stop its globe.
+    await page.getByTestId('planet-page').evaluate((view) => (view.scrollTop = 10))
+    await app.button('Show the globe full screen').dispatchEvent('click')
     await expect(app.button('Reset view')).toBeVisible()
     await globe.untilSharp()
     const first = await globe.picture()
@@ -99,6 +101,8 @@ test.describe('with reduced motion', () => {
     await touch.release()
 
     await touch.press(...apart(480))
+    // A second pinch goes on from where the first left off.
+    expect(await zoomAt(360)).toBeGreaterThan(1.4)
     expect(await zoomAt(60)).toBeCloseTo(0.8, 1)
     await touch.release()
   })
