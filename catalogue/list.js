@@ -1,4 +1,4 @@
-import { isLittleKnown } from '../globe/visual.js'
+import { kindOf } from '../globe/visual.js'
 import { PARTS } from './parts.js'
 import { toLightYears } from './planet.js'
 import { indexNames } from './search.js'
@@ -30,7 +30,7 @@ export function summaryAt({ table }, row) {
   const summary = recordAt(table, PARTS.list, row)
   return {
     ...summary,
-    kind: isLittleKnown(summary) ? 'unknown' : summary.type,
+    kind: kindOf(summary),
     distanceLy: toLightYears(summary.distanceParsec),
   }
 }

@@ -65,3 +65,6 @@ export function describeVisual(name, inputs, atmosphereScore) {
 
 /** Whether the grey desert stands in for a planet whose size or temperature is unknown. */
 export const isLittleKnown = (visual) => visual.baseColor === LITTLE_KNOWN_COLOR
+
+/** The type to tell people: 'unknown' where the grey desert only stands in. */
+export const kindOf = (visual) => (isLittleKnown(visual) ? 'unknown' : visual.type)

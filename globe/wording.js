@@ -1,7 +1,5 @@
 import { formatSignificant } from '../utils/format.js'
-import { isLittleKnown } from './visual.js'
-
-const kindOf = (visual) => (isLittleKnown(visual) ? 'unknown' : visual.type)
+import { kindOf } from './visual.js'
 
 /** The two lines under the globe. The radius, in Earths, is null when it is unknown. */
 export function wordCaption(visual, radius, t) {
