@@ -6,6 +6,10 @@ const forwardArchive = require('./scripts/forwardArchive.cjs')
 
 const config = getDefaultConfig(__dirname)
 config.server.enhanceMiddleware = (middleware) => forwardArchive(ARCHIVE_ADDRESS, middleware)
+// A module is evaluated when it is first used, so that launch pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+})
 
 module.exports = withNativeWind(config, {
   input: './global.css',
