@@ -1,3 +1,5 @@
+import range from 'lodash/range.js'
+
 import { kindOf } from '../globe/visual.js'
 import { PARTS } from './parts.js'
 import { toLightYears } from './planet.js'
@@ -17,6 +19,7 @@ function methodsByCount(column) {
 export function createList(table) {
   return {
     table,
+    byName: range(table.name.length),
     names: indexNames(table),
     methods: methodsByCount(table.discoveryMethod),
   }

@@ -17,8 +17,17 @@ export function* sortNames(names) {
 
 /** Row numbers by rising (1) or falling (-1) value. Ties keep their order; missing ones go last. */
 export function orderBy(values, direction) {
-  const known = []
-  const missing = []
-  values.forEach((value, row) => (value === null ? missing : known).push(row))
-  return known.sort((a, b) => direction * (values[a] - values[b]) || a - b).concat(missing)
+  // A typed array sorts without calling back, and tells where each value's run of rows starts.
+  const sorted = new Float64Array(values.filter((value) => value !== null)).sort()
+  if (direction < 0) sorted.reverse()
+  const nextPlace = new Map([[null, sorted.length]])
+  for (let place = sorted.length - 1; place >= 0; place--) nextPlace.set(sorted[place], place)
+
+  const order = new Array(values.length)
+  values.forEach((value, row) => {
+    const place = nextPlace.get(value)
+    order[place] = row
+    nextPlace.set(value, place + 1)
+  })
+  return order
 }

@@ -9,13 +9,7 @@ export const toLightYears = (parsecs) =>
 /** Archive rows as a table: one array per field, with null for each missing value. */
 export function tableFromRows(rows) {
   const table = {}
-  const { length } = rows
-  for (const { archive, field, kind } of COLUMNS) {
-    const read = READERS[kind]
-    const cells = new Array(length)
-    for (let i = 0; i < length; i++) cells[i] = read(rows[i][archive])
-    table[field] = cells
-  }
+  for (const { archive, field, kind } of COLUMNS) table[field] = READERS[kind](rows, archive)
   return table
 }
 

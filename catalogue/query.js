@@ -1,10 +1,10 @@
 import { matcherFor } from './search.js'
 
 const ORDERS = {
-  name: (table) => [...table.name.keys()],
-  distance: (table) => table.byDistance,
-  year: (table) => table.byYear,
-  score: (table) => table.byScore,
+  name: (list) => list.byName,
+  distance: (list) => list.table.byDistance,
+  year: (list) => list.table.byYear,
+  score: (list) => list.table.byScore,
 }
 
 export const SORTS = Object.keys(ORDERS)
@@ -12,7 +12,7 @@ export const SORTS = Object.keys(ORDERS)
 /** The row numbers that pass the search and filters, in the chosen order. */
 export function selectRows(list, { search = '', methods = [], habitableOnly, sort = 'name' }) {
   const { table } = list
-  let rows = ORDERS[sort](table)
+  let rows = ORDERS[sort](list)
   if (habitableOnly) rows = rows.filter((row) => table.verdict[row] === 'temperate')
 
   const matches = matcherFor(list.names, search)

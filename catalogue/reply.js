@@ -1,6 +1,6 @@
 import { mapInSteps } from '../utils/slices.js'
 import { CatalogueError } from './CatalogueError.js'
-import { READERS } from './values.js'
+import { readName } from './values.js'
 
 export const MOST_BYTES = 100e6
 const MOST_ROWS = 100_000
@@ -23,7 +23,7 @@ export function parseReply(text) {
 export function* rowsByName(rows) {
   const byName = new Map()
   yield* mapInSteps(rows, (row) => {
-    const name = READERS.name(row?.pl_name)
+    const name = readName(row?.pl_name)
     if (name !== null && !byName.has(name)) byName.set(name, row)
   })
   if (byName.size === 0) throw new CatalogueError('noPlanets')

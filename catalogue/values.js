@@ -5,25 +5,35 @@ const LONGEST_TEXT = 120
 const LARGEST = 1e15
 const SMALLEST = 1e-15
 
-function text(value) {
-  if (typeof value !== 'string') return null
-  const trimmed = value.trim()
+function readText(cell) {
+  if (typeof cell !== 'string') return null
+  const trimmed = cell.trim()
   return trimmed !== '' && trimmed.length <= LONGEST_TEXT ? trimmed : null
 }
 
-const within = (lowest, highest) => (value) =>
-  typeof value === 'number' && value >= lowest && value <= highest ? value : null
+export const readName = (cell) => readText(cell)?.replace(/\s{2,}|[^\S ]/g, ' ') ?? null
 
-/** For each kind of column: turns a cell of the archive's reply into its value, or into null. */
+const texts = (read) => (rows, column) => rows.map((row) => read(row[column]))
+
+const numbers =
+  (lowest, highest, { isWhole = false } = {}) =>
+  (rows, column) =>
+    rows.map((row) => {
+      const cell = row[column]
+      const fits = typeof cell === 'number' && cell >= lowest && cell <= highest
+      return fits && (!isWhole || cell % 1 === 0) ? cell : null
+    })
+
+/** For each kind of column: reads it from the archive's rows, with null for what does not fit. */
 export const READERS = {
-  text,
-  name: (value) => text(value)?.replace(/\s{2,}|[^\S ]/g, ' ') ?? null,
-  number: within(-LARGEST, LARGEST),
-  positive: within(SMALLEST, LARGEST),
-  notNegative: within(0, LARGEST),
-  fraction: within(0, 1),
-  logarithm: within(-15, 15),
-  count: (value) => (Number.isSafeInteger(value) && value > 0 ? value : null),
-  flag: (value) => (value === 0 || value === 1 ? value : null),
-  limit: (value) => (value === 0 || value === 1 || value === -1 ? value : null),
+  text: texts(readText),
+  name: texts(readName),
+  number: numbers(-LARGEST, LARGEST),
+  positive: numbers(SMALLEST, LARGEST),
+  notNegative: numbers(0, LARGEST),
+  fraction: numbers(0, 1),
+  logarithm: numbers(-15, 15),
+  count: numbers(1, LARGEST, { isWhole: true }),
+  flag: numbers(0, 1, { isWhole: true }),
+  limit: numbers(-1, 1, { isWhole: true }),
 }

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js'
 import mapValues from 'lodash/mapValues.js'
 
 import { FEATURE_NAMES, writeFeatures } from './features.js'
@@ -31,23 +32,35 @@ export const slotsOf = ({ features }) => features.map((name) => FEATURE_NAMES.in
 export const sigmoid = (logit) => 1 / (1 + Math.exp(-logit))
 
 /**
- * One branch's answer, as log-odds. `weights` holds the output's bias and then each unit. A unit
- * gives the square of its sum, or nothing below zero: smooth, and cheap. The sum is written out
- * because Hermes has no compiler to unroll a loop.
+ * One branch, as a function from features to log-odds. `weights` holds the output's bias and then
+ * each unit. A unit gives the square of its sum, or nothing below zero: smooth, and cheap. The sum
+ * is written out because Hermes has no compiler to unroll a loop.
  */
-export function branchLogit(weights, slots, features) {
-  const first = features[slots[0]]
-  const isFirstMissing = features[slots[1]]
-  const second = features[slots[2]]
-  const isSecondMissing = features[slots[3]]
-  let logit = weights[0]
-  for (let unit = 1, end = weights.length; unit < end; unit += UNIT_SIZE) {
-    let sum = weights[unit] + weights[unit + 1] * first + weights[unit + 3] * second
-    if (isFirstMissing) sum += weights[unit + 2]
-    if (isSecondMissing) sum += weights[unit + 4]
-    if (sum > 0) logit += weights[unit + 5] * sum * sum
+export function createBranch([outputBias, ...weights], [slotA, flagA, slotB, flagB]) {
+  const units = chunk(weights, UNIT_SIZE).map(([bias, a, noA, b, noB, output]) => ({
+    bias,
+    a,
+    noA,
+    b,
+    noB,
+    output,
+  }))
+  const { length } = units
+  return (features) => {
+    const a = features[slotA]
+    const b = features[slotB]
+    const isAMissing = features[flagA] !== 0
+    const isBMissing = features[flagB] !== 0
+    let logit = outputBias
+    for (let i = 0; i < length; i++) {
+      const unit = units[i]
+      let sum = unit.bias + unit.a * a + unit.b * b
+      if (isAMissing) sum += unit.noA
+      if (isBMissing) sum += unit.noB
+      if (sum > 0) logit += unit.output * sum * sum
+    }
+    return logit
   }
-  return logit
 }
 
 const isWeight = (value) => typeof value === 'number' && Math.abs(value) < LARGEST_WEIGHT
@@ -70,9 +83,8 @@ export function loadNetwork(stored) {
 
   const features = new Float64Array(FEATURE_NAMES.length)
   const { zone, roughZone, climate, surface, setting } = mapValues(BRANCHES, (shape, name) => {
-    const { weights } = stored[name]
-    const slots = slotsOf(shape)
-    return () => sigmoid(branchLogit(weights, slots, features))
+    const logitOf = createBranch(stored[name].weights, slotsOf(shape))
+    return () => sigmoid(logitOf(features))
   })
   return (inputs, factors) => {
     writeFeatures(features, inputs, factors)

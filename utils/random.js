@@ -1,7 +1,10 @@
+const { imul } = Math
+
 /** A 32-bit hash of a text (FNV-1a, then mixed so that similar names land far apart). */
 export function hashText(text) {
   let hash = 0x811c9dc5
-  for (let i = 0; i < text.length; i++) hash = Math.imul(hash ^ text.charCodeAt(i), 0x01000193)
+  for (let i = 0, end = text.length; i < end; i++)
+    hash = imul(hash ^ text.charCodeAt(i), 0x01000193)
   return mix(hash)
 }
 
@@ -15,7 +18,7 @@ export function seededRandom(seed) {
 }
 
 function mix(value) {
-  let bits = Math.imul(value ^ (value >>> 16), 0x85ebca6b)
-  bits = Math.imul(bits ^ (bits >>> 13), 0xc2b2ae35)
+  let bits = imul(value ^ (value >>> 16), 0x85ebca6b)
+  bits = imul(bits ^ (bits >>> 13), 0xc2b2ae35)
   return (bits ^ (bits >>> 16)) >>> 0
 }

@@ -1,6 +1,7 @@
 // Long work is written as a generator that yields its progress, from 0 to 1, after each small step.
 
 const SLICE_MS = 8
+const ITEMS_PER_STEP = 1000
 
 const nextTurn = () => new Promise((resolve) => setTimeout(resolve))
 
@@ -27,10 +28,10 @@ export function runAtOnce(work) {
 
 /** Like `items.map`, as work that can be sliced. It reports no progress. */
 export function* mapInSteps(items, convert) {
-  const results = []
-  for (let i = 0; i < items.length; i++) {
-    results.push(convert(items[i], i))
-    if (i % 1000 === 999) yield 0
+  const steps = []
+  for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
+    steps.push(items.slice(start, start + ITEMS_PER_STEP).map(convert))
+    yield 0
   }
-  return results
+  return [].concat(...steps)
 }

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy.js'
+
 import { seededRandom } from '../../utils/random.js'
 
 const METHODS = [
@@ -16,7 +18,7 @@ export function syntheticRows(count, seed = 1) {
   const often = (value) => (random() < 0.8 ? value : null)
   const oneOf = (values) => values[Math.floor(random() * values.length)]
 
-  return Array.from({ length: count }, (_, i) => {
+  const rows = Array.from({ length: count }, (_, i) => {
     const host = `Synthetic-${Math.floor(i / 2) + 1}`
     const method = oneOf(METHODS)
     const radius = spread(0.5, 18)
@@ -68,4 +70,6 @@ export function syntheticRows(count, seed = 1) {
       dec: between(-90, 90),
     }
   })
+  // The archive's reply is in no order either.
+  return sortBy(rows, random)
 }

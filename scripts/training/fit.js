@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy.js'
 import times from 'lodash/times.js'
 
-import { branchLogit, sigmoid, slotsOf, UNIT_SIZE } from '../../habitability/network.js'
+import { createBranch, sigmoid, slotsOf, UNIT_SIZE } from '../../habitability/network.js'
 import { solvePositiveDefinite } from './solve.js'
 
 /** Keeps weights that the labels leave free near zero. */
@@ -14,16 +14,17 @@ const softplus = (x) => Math.max(x, 0) + Math.log1p(Math.exp(-Math.abs(x)))
 
 /** Mean cross-entropy against the soft labels, with the weight decay. */
 function lossOf(weights, slots, examples) {
+  const logitOf = createBranch(weights, slots)
   let sum = 0
   for (const { features, label } of examples) {
-    const logit = branchLogit(weights, slots, features)
+    const logit = logitOf(features)
     sum += softplus(logit) - label * logit
   }
   const squares = weights.reduce((total, weight) => total + weight * weight, 0)
   return sum / examples.length + (WEIGHT_DECAY * squares) / 2
 }
 
-/** Fills `slopes` with the derivative of branchLogit by each weight. */
+/** Fills `slopes` with the derivative of a branch's log-odds by each weight. */
 function writeSlopes(slopes, weights, slots, features) {
   slopes.fill(0)
   slopes[0] = 1
@@ -40,12 +41,13 @@ function writeSlopes(slopes, weights, slots, features) {
 
 /** The gradient of the loss, and the lower triangle of its Gauss-Newton curvature. */
 function shapeOfLoss(weights, slots, examples) {
+  const logitOf = createBranch(weights, slots)
   const size = weights.length
   const gradient = weights.map((weight) => WEIGHT_DECAY * weight)
   const curvature = times(size, () => new Float64Array(size))
   const slopes = new Float64Array(size)
   for (const { features, label } of examples) {
-    const chance = sigmoid(branchLogit(weights, slots, features))
+    const chance = sigmoid(logitOf(features))
     writeSlopes(slopes, weights, slots, features)
     for (let i = 0; i < size; i++) {
       if (slopes[i] === 0) continue

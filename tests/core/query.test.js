@@ -1,6 +1,7 @@
 import * as fc from 'fast-check'
 
 import { createList } from '../../catalogue/list.js'
+import { orderBy } from '../../catalogue/order.js'
 import { selectRows, SORTS } from '../../catalogue/query.js'
 import { resolveInputs } from '../../habitability/inputs.js'
 import { scoreInputs } from '../../habitability/score.js'
@@ -72,6 +73,18 @@ test('a query gives exactly the rows that pass every filter, in the order of its
         (asked.methods.length === 0 || asked.methods.includes(discoveryMethod[row])) &&
         (!asked.habitableOnly || verdict[row] === 'temperate')
       expect(selectRows(list, asked)).toEqual(selectRows(list, { sort: asked.sort }).filter(passes))
+    })
+  )
+})
+
+test('an order is that of a stable sort, with missing values last', () => {
+  const values = fc.array(
+    fc.option(fc.oneof(fc.integer({ min: 0, max: 4 }), fc.double({ min: 0, max: 9, noNaN: true })))
+  )
+  holds(
+    fc.property(values, fc.constantFrom(1, -1), (cells, direction) => {
+      const rank = (row) => (cells[row] === null ? 100 : direction * cells[row])
+      expect(orderBy(cells, direction)).toEqual([...cells.keys()].sort((a, b) => rank(a) - rank(b)))
     })
   )
 })
