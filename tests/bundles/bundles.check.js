@@ -20,6 +20,10 @@ describe.each(['ios', 'android', 'web'])('the %s bundle', (platform) => {
     expect(scripts).toHaveLength(1)
   })
 
+  test('comes with its compiled styles', () => {
+    expect(platform === 'web' ? read(/\.css$/)[0] : scripts[0]).toMatch(/type-title["']?:?\{/)
+  })
+
   test('names only reviewed hosts', () => {
     const text = [...scripts, ...read(/\.(css|html)$/)].join('\n')
     const hosts = [...text.matchAll(/\b(?:https?|wss?):\/\/([\w.-]+)/g)].map(([, host]) => host)
