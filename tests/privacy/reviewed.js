@@ -21,6 +21,7 @@ export const HOSTS = {
   e: 'a base for parsing addresses',
   'www.w3.org': 'XML namespaces',
   'naver.github.io': 'a licence notice',
+  'necolas.github.io': 'a comment in the web page',
   'dev.to': 'a link in an error message',
   'docs.expo.dev': 'links in error messages',
   'docs.swmansion.com': 'links in error messages',
