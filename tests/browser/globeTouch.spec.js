@@ -34,7 +34,12 @@ async function expectSurfaceToFollow({ globe, touch }, dx, dy) {
 test.describe('with reduced motion', () => {
   test.use({ reducedMotion: 'reduce' })
 
-  test('radius 11 is banded, and follows a drag', async ({ page, globe, touch, openGlobe }) => {
+  test('acceptance 8: radius 11 is banded, and follows a drag', async ({
+    page,
+    globe,
+    touch,
+    openGlobe,
+  }) => {
     await openGlobe(GAS_GIANT)
     const picture = await globe.picture()
     const stripesAt = (angle) => countStripes(picture, litRadius(picture), angle)
