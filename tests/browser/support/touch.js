@@ -1,4 +1,9 @@
+import { setTimeout as rest } from 'node:timers/promises'
+
 const STEPS = 12
+
+// A finger lifted in motion starts a fling, and Chromium spends the next tap on stopping it.
+const REST_BEFORE_LIFTING_MS = 150
 
 export async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox()
@@ -34,6 +39,7 @@ export async function createTouch(page) {
     async drag(from, { dx = 0, dy = 0 }) {
       await touch.press(from)
       await touch.moveTo({ x: from.x + dx, y: from.y + dy })
+      await rest(REST_BEFORE_LIFTING_MS)
       await touch.release()
     },
   }
