@@ -1,3 +1,4 @@
+import { DAYS_PER_YEAR } from '../habitability/inputs.js'
 import { formatDecimals, formatLightYears, formatSignificant } from '../utils/format.js'
 import { caveatsOf } from './caveats.js'
 import { COLUMNS } from './columns.js'
@@ -5,7 +6,6 @@ import { toLightYears } from './planet.js'
 
 const GROUPS = ['planet', 'orbit', 'star', 'discovery']
 const LIMIT_SIGNS = { 1: '< ', '-1': '> ', 0: '' }
-const DAYS_PER_YEAR = 365.25
 
 /** Each gives the value as text, and a unit where that depends on the value. */
 const FORMATS = {

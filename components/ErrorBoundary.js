@@ -1,11 +1,15 @@
 import { Component } from 'react'
 
-/** Shows `fallback` when a view below it throws. The error is sent nowhere. */
+/** When a view below it throws, shows `fallback` and calls `onError`. The error is sent nowhere. */
 export class ErrorBoundary extends Component {
   state = { hasFailed: false }
 
   static getDerivedStateFromError() {
     return { hasFailed: true }
+  }
+
+  componentDidCatch() {
+    this.props.onError?.()
   }
 
   render() {

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp.js'
+
 export const MIN_ZOOM = 0.8
 export const MAX_ZOOM = 2
 
@@ -9,8 +11,6 @@ const COAST_RATE = 2.2
 const PITCH_COAST_RATE = 5
 const EASING_RATE = 9
 const FULL_TURN = 2 * Math.PI
-
-const within = (value, low, high) => Math.min(high, Math.max(low, value))
 
 /**
  * How a globe is turned and zoomed, and how that changes with touch and time. `pose` is one object
@@ -27,13 +27,13 @@ export function createMotion(restingPitch) {
 
   function turn(yaw, pitch) {
     pose.yaw += yaw
-    pose.pitch = within(pose.pitch + pitch, -maxPitch, maxPitch)
+    pose.pitch = clamp(pose.pitch + pitch, -maxPitch, maxPitch)
   }
 
   /** Covers a share of what remains of an eased move. */
   function ease(share) {
     turn(remaining.yaw * share, remaining.pitch * share)
-    pose.zoom = within(pose.zoom + remaining.zoom * share, MIN_ZOOM, MAX_ZOOM)
+    pose.zoom = clamp(pose.zoom + remaining.zoom * share, MIN_ZOOM, MAX_ZOOM)
     remaining.yaw *= 1 - share
     remaining.pitch *= 1 - share
     remaining.zoom *= 1 - share
@@ -83,18 +83,18 @@ export function createMotion(restingPitch) {
 
     release(yawSpeed, pitchSpeed) {
       isHeld = false
-      speed.yaw = within(yawSpeed, -FASTEST_COAST, FASTEST_COAST)
-      speed.pitch = within(pitchSpeed, -FASTEST_COAST, FASTEST_COAST)
+      speed.yaw = clamp(yawSpeed, -FASTEST_COAST, FASTEST_COAST)
+      speed.pitch = clamp(pitchSpeed, -FASTEST_COAST, FASTEST_COAST)
     },
 
     pinchTo(zoom) {
-      pose.zoom = within(zoom, MIN_ZOOM, MAX_ZOOM)
+      pose.zoom = clamp(zoom, MIN_ZOOM, MAX_ZOOM)
       remaining.zoom = 0
       listener?.()
     },
 
     easeZoomTo(zoom) {
-      remaining.zoom = within(zoom, MIN_ZOOM, MAX_ZOOM) - pose.zoom
+      remaining.zoom = clamp(zoom, MIN_ZOOM, MAX_ZOOM) - pose.zoom
       listener?.()
     },
 

@@ -6,8 +6,8 @@ export const ESCAPE_RANGE = { floor: 0.3, low: 0.7, high: 2, ceiling: 4 }
 export const STAR_RANGE = { floor: 2600, low: 3900, high: 6500, ceiling: 10000 }
 
 export const ECCENTRIC_ABOVE = 0.3
-export const YOUNG_BELOW_GYR = 1
 
+const YOUNG_BELOW_GYR = 1
 const COOLEST_STAR_SCORE = 0.4
 const YOUTH_PENALTY = 0.2
 

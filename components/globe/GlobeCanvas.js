@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { createPlayer } from '../../globe/player.js'
-import { ContextBoundary } from './ContextBoundary.js'
+import { ErrorBoundary } from '../ErrorBoundary.js'
 import { FlatGlobe } from './FlatGlobe.js'
 
 /** The shader smooths its own edges, and one rectangle needs no depth. */
@@ -43,7 +43,8 @@ export function GlobeCanvas({ globe, radius, isRunning }) {
       testID='globe'
       style={StyleSheet.absoluteFill}
     >
-      <ContextBoundary onFailure={player.loseContext}>
+      {/* GLView throws in a browser with no WebGL at all. */}
+      <ErrorBoundary fallback={null} onError={player.loseContext}>
         <GLView
           style={[StyleSheet.absoluteFill, status === 'unavailable' && { opacity: 0 }]}
           msaaSamples={0}
@@ -51,7 +52,7 @@ export function GlobeCanvas({ globe, radius, isRunning }) {
           onContextCreate={player.takeContext}
           onContextLost={player.loseContext}
         />
-      </ContextBoundary>
+      </ErrorBoundary>
       {status === 'unavailable' && <FlatGlobe color={look.baseColor} radius={radius} />}
     </View>
   )

@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 
 import { chromium } from '@playwright/test'
@@ -10,10 +9,11 @@ import { describeVisual } from '../../globe/visual.js'
 import { computeFactors } from '../../habitability/factors.js'
 import { resolveInputs } from '../../habitability/inputs.js'
 import { launchOptions } from '../chromium.js'
+import { loadRows } from '../standIn/rows.js'
 import { SAMPLE_ROWS } from '../standIn/samplePlanets.js'
 
 /** What the scene needs of an archive row, worked out as the app does. */
-export function subjectFromRow(row) {
+function subjectFromRow(row) {
   const planet = planetFromRow(row)
   const inputs = resolveInputs(planet)
   const { atmosphereScore } = computeFactors(inputs)
@@ -22,8 +22,7 @@ export function subjectFromRow(row) {
 }
 
 /** The planets of an archive reply, or of the project's sample when there is no file. */
-export const readSubjects = (file) =>
-  (file ? JSON.parse(readFileSync(file, 'utf8')) : SAMPLE_ROWS).map(subjectFromRow)
+export const readSubjects = (file) => (file ? loadRows(file) : SAMPLE_ROWS).map(subjectFromRow)
 
 /** Puts the app's scene, without the app, into a page, as the functions of easel.js. */
 export async function installEasel(page) {

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy.js'
 
+import { DAYS_PER_YEAR, temperatureUnder } from '../../habitability/inputs.js'
 import { seededRandom } from '../../utils/random.js'
 
 const METHODS = [
@@ -44,9 +45,9 @@ export function syntheticRows(count, seed = 1) {
       pl_bmassj: round(mass / 317.83),
       pl_bmassprov: oneOf(['Mass', 'Msini', 'M-R relationship']),
       pl_dens: round((5.51 * mass) / radius ** 3),
-      pl_eqt: often(Math.round(278.3 * insolation ** 0.25)),
+      pl_eqt: often(Math.round(temperatureUnder(insolation))),
       pl_insol: often(insolation),
-      pl_orbper: round(365.25 * Math.sqrt(orbit ** 3 / starMass)),
+      pl_orbper: round(DAYS_PER_YEAR * Math.sqrt(orbit ** 3 / starMass)),
       pl_orbsmax: orbit,
       pl_orbeccen: often(between(0, 0.4)),
       pl_orbeccenlim: 0,

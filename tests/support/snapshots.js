@@ -13,7 +13,7 @@ export const SNAPSHOTS = {
   raw: 'replies/raw-2026-06.json',
 }
 
-export const snapshotText = (file = SNAPSHOTS.main) =>
+const snapshotText = (file = SNAPSHOTS.main) =>
   readFileSync(join(process.env.SNAPSHOTS_DIR, file), 'utf8')
 
 export const snapshotRows = (file) => JSON.parse(snapshotText(file))
