@@ -1,9 +1,19 @@
 import expo from 'eslint-config-expo/flat.js'
 import globals from 'globals'
 
-const CORE = ['catalogue', 'habitability', 'globe']
-const NETWORK_MODULE = 'catalogue/request.js'
-const APP_CODE = ['App.js', `{screens,components,state,localization,utils,${CORE}}/**/*.js`]
+/** Top to bottom. A folder imports only from the rows below its own. */
+const VIEW_LAYERS = [['screens'], ['components'], ['state']]
+const CORE_LAYERS = [
+  ['catalogue', 'saved'],
+  ['globe', 'habitability'],
+  ['planet'],
+  ['localization'],
+  ['utils'],
+]
+const LAYERS = [...VIEW_LAYERS, ...CORE_LAYERS]
+
+const NETWORK_MODULE = 'catalogue/archive/request.js'
+const APP_CODE = ['App.js', `{${LAYERS.flat()}}/**/*.js`]
 
 const ONE_REQUEST = `Only ${NETWORK_MODULE} may touch the network.`
 const NOT_IN_HERMES = 'Hermes, the JavaScript engine on phones, lacks this.'
@@ -32,10 +42,17 @@ const networkImports = [
 const wholeLibraries = [
   { regex: '^(lodash|expo-three|@expo/vector-icons)$', message: 'Import only the part in use.' },
 ]
-const layers = (...names) => ({
-  regex: `^\\.\\.?/(\\.\\./)*(${names.join('|')})/`,
-  message: 'Imports run one way: screens, components, state, the core, utils.',
-})
+const upwardImports = LAYERS.flatMap((layer, depth) =>
+  layer.map((folder) => ({
+    target: `./${folder}`,
+    from: LAYERS.slice(0, depth + 1)
+      .flat()
+      .filter((other) => other !== folder)
+      .map((other) => `./${other}`),
+    message: `Imports run one way: ${LAYERS.map((row) => row.join(' and ')).join(', ')}.`,
+  }))
+).filter(({ from }) => from.length > 0)
+const toolImports = { target: LAYERS.flat(), from: ['./scripts', './tests', './App.js'] }
 const noReact = { group: ['react', 'react-*'], message: 'The core runs in plain Node.' }
 const noStorage = { group: ['@react-native-async-storage/*'], message: 'Go through state/.' }
 
@@ -43,7 +60,6 @@ const forbid = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns: [...wholeLibraries, ...patterns] }] },
 })
-const coreLimits = [layers('screens', 'components', 'state'), noReact, noStorage]
 
 export default [
   { ignores: ['dist', 'build', '.expo', 'ios', 'android', 'test-results'] },
@@ -56,6 +72,7 @@ export default [
   {
     files: APP_CODE,
     rules: {
+      'import/no-restricted-paths': ['error', { zones: [...upwardImports, toolImports] }],
       'no-restricted-globals': [
         'error',
         ...NETWORK_GLOBALS.map((name) => ({ name, message: ONE_REQUEST })),
@@ -81,9 +98,7 @@ export default [
     },
   },
   forbid(APP_CODE, ...networkImports, noStorage),
-  forbid(['components/**'], ...networkImports, noStorage, layers('screens')),
-  forbid(['state/**'], ...networkImports, layers('screens', 'components')),
-  forbid([`{${CORE}}/**/*.js`], ...networkImports, ...coreLimits),
-  forbid(['utils/**'], ...networkImports, ...coreLimits, layers(...CORE)),
-  forbid([NETWORK_MODULE], ...coreLimits),
+  forbid(['state/**'], ...networkImports),
+  forbid([`{${CORE_LAYERS.flat()}}/**/*.js`], ...networkImports, noReact, noStorage),
+  forbid([NETWORK_MODULE], noReact, noStorage),
 ]

@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
-const { ARCHIVE_ADDRESS } = require('./catalogue/address.js')
+const { ARCHIVE_ADDRESS } = require('./catalogue/archive/address.js')
 const forwardArchive = require('./scripts/forwardArchive.cjs')
 
 const config = getDefaultConfig(__dirname)

@@ -1,11 +1,11 @@
 import { describeVisual } from '../globe/visual.js'
-import { resolveInputs } from '../habitability/inputs.js'
+import { resolveInputs } from '../planet/inputs.js'
 import { scoreInputs } from '../habitability/score.js'
-import { orderBy, sortNames } from './order.js'
-import { FACTORS, RESULT_FIELDS, VISUAL_FIELDS } from './parts.js'
-import { planetCursor, tableFromRows } from './planet.js'
-import { rowsByName } from './reply.js'
-import { searchKeysOf } from './search.js'
+import { orderBy, sortNames } from './search/sorts.js'
+import { FACTORS, RESULT_FIELDS, VISUAL_FIELDS } from './storage/columnGroups.js'
+import { planetCursor, tableFromRows } from '../planet/record.js'
+import { rowsByName } from './archive/reply.js'
+import { searchKeysOf } from './search/names.js'
 import { joinPages, tableOf } from './table.js'
 
 /** Raise this when visuals, search keys or sort orders change, so that stored ones are redone. */

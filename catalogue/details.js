@@ -1,5 +1,5 @@
-import { RESULT_FIELDS, VISUAL_FIELDS } from './parts.js'
-import { planetAt } from './planet.js'
+import { RESULT_FIELDS, VISUAL_FIELDS } from './storage/columnGroups.js'
+import { planetAt } from '../planet/record.js'
 import { recordAt } from './table.js'
 
 /** The Planet, its stored score and its Visual, from a row of the whole table. */

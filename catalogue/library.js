@@ -4,11 +4,11 @@ import { MODEL_VERSION } from '../habitability/score.js'
 import { runAtOnce, runInSlices } from '../utils/slices.js'
 import { BUILD_REVISION, buildTable, deriveTable } from './build.js'
 import { CatalogueError } from './CatalogueError.js'
-import { SOURCE_TABLE } from './columns.js'
+import { SOURCE_TABLE } from './archive/query.js'
 import { createList } from './list.js'
-import { packTable, unpackTable } from './pack.js'
-import { FIRST_PARTS, LATER_PARTS } from './parts.js'
-import { readMeta, readParts, sweep, writeCatalogue } from './storage.js'
+import { packTable, unpackTable } from './storage/pages.js'
+import { FIRST_PARTS, LATER_PARTS } from './storage/columnGroups.js'
+import { readMeta, readParts, sweep, writeCatalogue } from './storage/generations.js'
 
 const VERSIONS = { modelVersion: MODEL_VERSION, buildRevision: BUILD_REVISION }
 

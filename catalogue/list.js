@@ -1,9 +1,9 @@
 import range from 'lodash/range.js'
 
 import { kindOf } from '../globe/visual.js'
-import { PARTS } from './parts.js'
-import { toLightYears } from './planet.js'
-import { indexNames } from './search.js'
+import { PARTS } from './storage/columnGroups.js'
+import { toLightYears } from '../planet/record.js'
+import { indexNames } from './search/names.js'
 import { recordAt } from './table.js'
 
 function methodsByCount(column) {

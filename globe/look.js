@@ -1,4 +1,4 @@
-import { temperatureK } from '../habitability/inputs.js'
+import { temperatureK } from '../planet/inputs.js'
 import { seededRandom } from '../utils/random.js'
 import { blend, fromHex, lighten, starlight, vary } from './color.js'
 import { desert } from './worlds/desert.js'

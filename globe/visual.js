@@ -1,4 +1,4 @@
-import { temperatureK } from '../habitability/inputs.js'
+import { temperatureK } from '../planet/inputs.js'
 import { hashText } from '../utils/random.js'
 
 const RINGED_SHARE = 0.25

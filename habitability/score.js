@@ -1,5 +1,5 @@
 import { createScorer } from './scorer.js'
-import weights from './weights.json' with { type: 'json' }
+import weights from './model/weights.json' with { type: 'json' }
 
 const scorer = createScorer(weights)
 

@@ -1,6 +1,6 @@
 import { hashText } from '../utils/random.js'
 import { computeFactors } from './factors.js'
-import { loadNetwork } from './network.js'
+import { loadNetwork } from './model/network.js'
 
 /** Raise this when inputs, factors, features or classes change, so that stored scores are redone. */
 const RULES_REVISION = 1

@@ -1,17 +1,17 @@
-// Rebuilds habitability/weights.json from a seed, and reports how closely it follows its labels:
+// Rebuilds habitability/model/weights.json from a seed, and reports how closely it follows its labels:
 // on held-out generated planets, and on a file of archive rows if one is named.
 // The file is only measured, never trained on.
 import { writeFileSync } from 'node:fs'
 
-import { planetFromRow } from '../catalogue/planet.js'
-import { resolveInputs } from '../habitability/inputs.js'
+import { planetFromRow } from '../planet/record.js'
+import { resolveInputs } from '../planet/inputs.js'
 import { createScorer } from '../habitability/scorer.js'
 import { runCommand } from './command.js'
 import { loadRows } from './standIn/rows.js'
 import { compareWithLabels, heldOutInputs } from './training/evaluate.js'
 import { RECIPE, trainWeights } from './training/trainWeights.js'
 
-const WEIGHTS_FILE = new URL('../habitability/weights.json', import.meta.url)
+const WEIGHTS_FILE = new URL('../habitability/model/weights.json', import.meta.url)
 
 function report(title, measures) {
   console.log(`\n${title}`)
@@ -30,7 +30,7 @@ await runCommand(() => {
   const { scoreInputs, modelVersion, isFallback } = createScorer(weights)
   if (isFallback) throw new Error('Training gave unusable weights, so the old ones are kept.')
   writeFileSync(WEIGHTS_FILE, `${JSON.stringify(weights)}\n`)
-  console.log(`Wrote ${modelVersion} to habitability/weights.json`)
+  console.log(`Wrote ${modelVersion} to habitability/model/weights.json`)
 
   report('Held-out generated planets', compareWithLabels(scoreInputs, heldOutInputs()))
   if (file) report(file, compareWithLabels(scoreInputs, fileInputs))

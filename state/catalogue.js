@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
 
-import { ARCHIVE_ADDRESS } from '../catalogue/address'
+import { ARCHIVE_ADDRESS } from '../catalogue/archive/address'
 import { installCatalogue, openCatalogue } from '../catalogue/library.js'
-import { fetchCatalogue } from '../catalogue/request.js'
+import { fetchCatalogue } from '../catalogue/archive/request.js'
 import { createQueue } from '../utils/queue.js'
 
 const DOWNLOAD_SHARE = 0.7

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
 
-import { noteFrom } from '../catalogue/note.js'
-import { deleteSaved, readSaved, writeSaved } from '../catalogue/savedRecords.js'
+import { noteFrom } from '../saved/note.js'
+import { deleteSaved, readSaved, writeSaved } from '../saved/records.js'
 import { i18n } from '../localization/i18n.js'
 import { createQueue } from '../utils/queue.js'
 import { showToast } from './toast.js'

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { detailsAt } from '../catalogue/details.js'
 import { rowOf, summaryAt } from '../catalogue/list.js'
-import { selectRows } from '../catalogue/query.js'
+import { selectRows } from '../catalogue/search/filters.js'
 import { useCatalogue } from './catalogue.js'
 import { sortOf, useFilters } from './filters.js'
 

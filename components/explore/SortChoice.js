@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 
-import { SORTS } from '../../catalogue/query.js'
+import { SORTS } from '../../catalogue/search/filters.js'
 import { sortBy, sortOf, useFilters } from '../../state/filters.js'
 import { colors } from '../../utils/theme.js'
 import { Icon } from '../Icon.js'

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { climateOf, describeLook } from '../../globe/look.js'
 import { createMotion } from '../../globe/motion.js'
 import { wordCaption, wordDescription } from '../../globe/wording.js'
-import { resolveInputs } from '../../habitability/inputs.js'
+import { resolveInputs } from '../../planet/inputs.js'
 
 function useLookAndMotion(lookKey) {
   return useMemo(() => {

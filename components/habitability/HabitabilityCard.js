@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { explainScore } from '../../habitability/explanation.js'
+import { explainScore } from '../../habitability/explain/card.js'
 import { IS_FALLBACK } from '../../habitability/score.js'
 import { HABITABLE_FACTOR } from '../../habitability/scorer.js'
 import { Panel } from '../Panel.js'

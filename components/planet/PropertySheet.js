@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { propertySheet } from '../../catalogue/sheet.js'
+import { propertySheet } from '../../planet/sheet.js'
 import { Panel } from '../Panel.js'
 import { Body, Caption } from '../Typography.js'
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, ScrollView, TextInput, View } from 'react-native'
 
-import { LONGEST_NOTE, noteLength } from '../../catalogue/note.js'
+import { LONGEST_NOTE, noteLength } from '../../saved/note.js'
 import { colors } from '../../utils/theme.js'
 import { Button } from '../Button.js'
 import { Notice } from '../Notice.js'

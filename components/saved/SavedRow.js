@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 
-import { firstLine } from '../../catalogue/note.js'
+import { firstLine } from '../../saved/note.js'
 import { calendarDate } from '../../localization/phrases.js'
 import { removePlanet } from '../../state/saved.js'
 import { usePlanetSummary } from '../../state/usePlanets.js'

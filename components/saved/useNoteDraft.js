@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { Keyboard } from 'react-native'
 
-import { noteFrom } from '../../catalogue/note.js'
+import { noteFrom } from '../../saved/note.js'
 import { saveNote, useSavedPlanet } from '../../state/saved.js'
 
 /** The text being edited. The screen closes only once it is stored, or knowingly discarded. */

@@ -1,5 +1,5 @@
 import { formatLightYears } from '../../utils/format.js'
-import { DAYS_PER_YEAR } from '../inputs.js'
+import { DAYS_PER_YEAR } from '../../planet/inputs.js'
 import { roughly, wordCount } from './quantities.js'
 
 const HOURS_PER_DAY = 24

@@ -1,5 +1,5 @@
-import { caveatsOf } from '../../catalogue/caveats.js'
-import { resolveInputs } from '../inputs.js'
+import { caveatsOf } from '../../planet/caveats.js'
+import { resolveInputs } from '../../planet/inputs.js'
 
 const QUALIFIER_OF_LIMIT = { 1: 'atMost', 0: null, '-1': 'atLeast' }
 const QUALIFIER_OF_NOTE = { estimate: 'estimated', minimum: 'atLeast' }

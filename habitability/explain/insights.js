@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy.js'
 import upperFirst from 'lodash/upperFirst.js'
 
 import { computeFactors } from '../factors.js'
-import { temperatureK } from '../inputs.js'
+import { temperatureK } from '../../planet/inputs.js'
 import { FEWEST_KEY_INPUTS, HABITABLE_FACTOR } from '../scorer.js'
 import { wordDistinction } from './distinction.js'
 import { wordAge, wordAmount, wordTemperature } from './quantities.js'

@@ -8,9 +8,9 @@ import {
   STAR_RANGE,
   TEMPERATURE_RANGE,
 } from '../factors.js'
-import { temperatureK, temperatureUnder } from '../inputs.js'
+import { temperatureK, temperatureUnder } from '../../planet/inputs.js'
 import { HABITABLE_FACTOR } from '../scorer.js'
-import { habitableZone, placeInZone } from '../zone.js'
+import { habitableZone, placeInZone } from '../../planet/zone.js'
 
 /** A factor at or above this is spoken of as good, and below it as a drawback. */
 export const GOOD = 0.9

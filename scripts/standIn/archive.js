@@ -1,4 +1,4 @@
-import { SOURCE_TABLE } from '../../catalogue/columns.js'
+import { SOURCE_TABLE } from '../../catalogue/archive/query.js'
 import { badQuery, WRONG_REPLIES } from './failures.js'
 
 // Columns known to be in the real table. They are listed apart from the app's column table, so that

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 
-import { parseReply } from '../../catalogue/reply.js'
+import { parseReply } from '../../catalogue/archive/reply.js'
 import { SAMPLE_ROWS } from './samplePlanets.js'
 import { syntheticRows } from './syntheticRows.js'
 

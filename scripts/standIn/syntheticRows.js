@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy.js'
 
-import { DAYS_PER_YEAR, temperatureUnder } from '../../habitability/inputs.js'
+import { DAYS_PER_YEAR, temperatureUnder } from '../../planet/inputs.js'
 import { seededRandom } from '../../utils/random.js'
 
 const METHODS = [

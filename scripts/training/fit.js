@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy.js'
 import times from 'lodash/times.js'
 
-import { createBranch, sigmoid, slotsOf, UNIT_SIZE } from '../../habitability/network.js'
+import { createBranch, sigmoid, slotsOf, UNIT_SIZE } from '../../habitability/model/network.js'
 import { solvePositiveDefinite } from './solve.js'
 
 /** Keeps weights that the labels leave free near zero. */

@@ -1,4 +1,4 @@
-import { habitableZone } from '../../habitability/zone.js'
+import { habitableZone } from '../../planet/zone.js'
 
 // Errors and spreads are standard deviations of a natural logarithm: 0.2 is about 20%.
 const STARLIGHT_ERROR = 0.2

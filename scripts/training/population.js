@@ -1,12 +1,7 @@
-import { planetFromRow } from '../../catalogue/planet.js'
+import { planetFromRow } from '../../planet/record.js'
 import { computeFactors } from '../../habitability/factors.js'
-import { SCALES } from '../../habitability/features.js'
-import {
-  DAYS_PER_YEAR,
-  resolveInputs,
-  SUN_TEFF_K,
-  temperatureUnder,
-} from '../../habitability/inputs.js'
+import { SCALES } from '../../habitability/model/features.js'
+import { DAYS_PER_YEAR, resolveInputs, SUN_TEFF_K, temperatureUnder } from '../../planet/inputs.js'
 import { seededRandom } from '../../utils/random.js'
 
 /** How often each column is left out. Gaps are commoner than in the archive, to learn them well. */

@@ -1,5 +1,5 @@
-import { FEATURE_NAMES, writeFeatures } from '../../habitability/features.js'
-import { BRANCHES } from '../../habitability/network.js'
+import { FEATURE_NAMES, writeFeatures } from '../../habitability/model/features.js'
+import { BRANCHES } from '../../habitability/model/network.js'
 import { seededRandom } from '../../utils/random.js'
 import { fitBranch } from './fit.js'
 import { LABEL_PARTS } from './labels.js'

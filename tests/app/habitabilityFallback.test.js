@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { launchApp, openPlanet } from '../support/renderApp.js'
 
-jest.mock('../../habitability/weights.json', () => ({ zone: 'corrupt' }))
+jest.mock('../../habitability/model/weights.json', () => ({ zone: 'corrupt' }))
 
 test('with corrupt weights the app scores by the weighted mean, and the card says so', async () => {
   await launchApp()

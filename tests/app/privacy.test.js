@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { reloadAppAsync } from 'expo'
 
-import { QUERY } from '../../catalogue/columns.js'
+import { QUERY } from '../../catalogue/archive/query.js'
 import { useCatalogue } from '../../state/catalogue.js'
 import { DOCUMENTED_KEY } from '../privacy/reviewed.js'
 import {

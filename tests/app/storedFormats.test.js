@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { detailsAt } from '../../catalogue/details.js'
 import { openCatalogue } from '../../catalogue/library.js'
-import { planetFromRow } from '../../catalogue/planet.js'
-import { readSaved } from '../../catalogue/savedRecords.js'
+import { planetFromRow } from '../../planet/record.js'
+import { readSaved } from '../../saved/records.js'
 import format1 from '../fixtures/storage-format-1.json'
 import { archive, launchApp, openTab, settle, storage } from '../support/renderApp.js'
 

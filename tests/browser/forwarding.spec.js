@@ -1,4 +1,4 @@
-import { QUERY } from '../../catalogue/columns.js'
+import { QUERY } from '../../catalogue/archive/query.js'
 import forwardArchive from '../../scripts/forwardArchive.cjs'
 import { serve } from '../../scripts/standIn/server.js'
 import { expect, test, WEB_BUILD } from './support/fixtures.js'

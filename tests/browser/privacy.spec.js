@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { QUERY } from '../../catalogue/columns.js'
+import { QUERY } from '../../catalogue/archive/query.js'
 import { DOCUMENTED_KEY } from '../privacy/reviewed.js'
 import { expect, test, WEB_BUILD } from './support/fixtures.js'
 import { tour } from './support/tour.js'

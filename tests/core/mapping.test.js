@@ -1,8 +1,8 @@
 import * as fc from 'fast-check'
 
-import { COLUMNS } from '../../catalogue/columns.js'
-import { planetFromRow } from '../../catalogue/planet.js'
-import { parseReply } from '../../catalogue/reply.js'
+import { COLUMNS } from '../../planet/columns.js'
+import { planetFromRow } from '../../planet/record.js'
+import { parseReply } from '../../catalogue/archive/reply.js'
 import { tableOfRows } from '../support/catalogue.js'
 import { holds } from '../support/property.js'
 

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check'
 
 import { createList } from '../../catalogue/list.js'
-import { orderBy } from '../../catalogue/order.js'
-import { selectRows, SORTS } from '../../catalogue/query.js'
-import { resolveInputs } from '../../habitability/inputs.js'
+import { orderBy } from '../../catalogue/search/sorts.js'
+import { selectRows, SORTS } from '../../catalogue/search/filters.js'
+import { resolveInputs } from '../../planet/inputs.js'
 import { scoreInputs } from '../../habitability/score.js'
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
 import { syntheticRows } from '../../scripts/standIn/syntheticRows.js'

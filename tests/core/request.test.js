@@ -1,4 +1,4 @@
-import { fetchCatalogue } from '../../catalogue/request.js'
+import { fetchCatalogue } from '../../catalogue/archive/request.js'
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
 import { archive } from '../support/fakeArchive.js'
 

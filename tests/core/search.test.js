@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 
-import { CONSTELLATIONS } from '../../catalogue/constellations.js'
+import { CONSTELLATIONS } from '../../catalogue/search/constellations.js'
 import { finderFor, rowsNamed } from '../support/catalogue.js'
 import { holds } from '../support/property.js'
 import { hasSnapshots, snapshotRows } from '../support/snapshots.js'

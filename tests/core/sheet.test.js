@@ -1,5 +1,5 @@
-import { planetFromRow } from '../../catalogue/planet.js'
-import { propertySheet } from '../../catalogue/sheet.js'
+import { planetFromRow } from '../../planet/record.js'
+import { propertySheet } from '../../planet/sheet.js'
 import { i18n } from '../../localization/i18n.js'
 import { snapshotRows, withSnapshots } from '../support/snapshots.js'
 

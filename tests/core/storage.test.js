@@ -1,5 +1,5 @@
 import { installCatalogue, openCatalogue } from '../../catalogue/library.js'
-import { readSaved, writeSaved } from '../../catalogue/savedRecords.js'
+import { readSaved, writeSaved } from '../../saved/records.js'
 import { MODEL_VERSION } from '../../habitability/score.js'
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
 import { syntheticRows } from '../../scripts/standIn/syntheticRows.js'

@@ -6,7 +6,7 @@ function linesRefused(file, lines) {
     ['node_modules/eslint/bin/eslint.js', '--stdin', '--stdin-filename', file, '--format', 'json'],
     { input: lines.join('\n'), encoding: 'utf8' }
   )
-  const refusals = JSON.parse(stdout)[0].messages.filter(({ ruleId }) => /^no-restr/.test(ruleId))
+  const refusals = JSON.parse(stdout)[0].messages.filter(({ ruleId }) => /no-restr/.test(ruleId))
   return [...new Set(refusals.map(({ line }) => lines[line - 1]))]
 }
 
@@ -39,6 +39,7 @@ test.each([
   'components/A.js',
   'state/a.js',
   'catalogue/a.js',
+  'planet/a.js',
   'utils/a.js',
 ])('lint refuses the network, and what Hermes lacks, in %s', (file) => {
   const lines = [...WAYS_OUT, ...NOT_FOR_HERMES]
@@ -46,5 +47,25 @@ test.each([
 })
 
 test('only the request module may use axios', () => {
-  expect(linesRefused('catalogue/request.js', ["import axios from 'axios'"])).toEqual([])
+  expect(linesRefused('catalogue/archive/request.js', ["import axios from 'axios'"])).toEqual([])
 })
+
+const LAYERS = [
+  ['screens/Root.js'],
+  ['components/Button.js'],
+  ['state/catalogue.js'],
+  ['catalogue/table.js', 'saved/note.js'],
+  ['globe/visual.js', 'habitability/factors.js'],
+  ['planet/columns.js'],
+  ['localization/i18n.js'],
+  ['utils/format.js'],
+]
+
+test.each(LAYERS.flatMap((layer, depth) => layer.map((file) => [file, depth])))(
+  '%s may import only from the layers below it',
+  (file, depth) => {
+    const importsOf = (layers) =>
+      layers.flat().flatMap((other) => (other === file ? [] : `import '../${other}'`))
+    expect(linesRefused(file, importsOf(LAYERS))).toEqual(importsOf(LAYERS.slice(0, depth + 1)))
+  }
+)

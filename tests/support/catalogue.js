@@ -1,6 +1,6 @@
 import { buildTable } from '../../catalogue/build.js'
 import { createList } from '../../catalogue/list.js'
-import { selectRows } from '../../catalogue/query.js'
+import { selectRows } from '../../catalogue/search/filters.js'
 import { runAtOnce } from '../../utils/slices.js'
 
 export const tableOfRows = (rows) => runAtOnce(buildTable(rows))

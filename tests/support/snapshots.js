@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { planetFromRow } from '../../catalogue/planet.js'
+import { planetFromRow } from '../../planet/record.js'
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
 
 /** Real archive replies are not part of the project. Tests that need them skip without this. */

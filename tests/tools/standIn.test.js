@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { COLUMNS, QUERY } from '../../catalogue/columns.js'
+import { QUERY } from '../../catalogue/archive/query.js'
+import { COLUMNS } from '../../planet/columns.js'
 import { answerQuery } from '../../scripts/standIn/archive.js'
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
 import { syntheticRows } from '../../scripts/standIn/syntheticRows.js'

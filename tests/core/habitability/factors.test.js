@@ -1,6 +1,6 @@
-import { temperatureK } from '../../../habitability/inputs.js'
+import { temperatureK } from '../../../planet/inputs.js'
 import { classify } from '../../../habitability/scorer.js'
-import { habitableZone, placeInZone } from '../../../habitability/zone.js'
+import { habitableZone, placeInZone } from '../../../planet/zone.js'
 import { EARTH, inputsOf, resultOf, scoreOf } from './support.js'
 
 describe.each([

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check'
 
-import { planetFromRow } from '../../../catalogue/planet.js'
+import { planetFromRow } from '../../../planet/record.js'
 import { wordAmount } from '../../../habitability/explain/quantities.js'
-import { temperatureK } from '../../../habitability/inputs.js'
+import { temperatureK } from '../../../planet/inputs.js'
 import { i18n } from '../../../localization/i18n.js'
 import { SAMPLE_ROWS } from '../../../scripts/standIn/samplePlanets.js'
 import { holds } from '../../support/property.js'

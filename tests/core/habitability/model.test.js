@@ -1,10 +1,10 @@
 import * as fc from 'fast-check'
 
 import { computeFactors } from '../../../habitability/factors.js'
-import { FEATURE_NAMES, writeFeatures } from '../../../habitability/features.js'
+import { FEATURE_NAMES, writeFeatures } from '../../../habitability/model/features.js'
 import { MODEL_VERSION, scoreInputs } from '../../../habitability/score.js'
 import { createScorer } from '../../../habitability/scorer.js'
-import weights from '../../../habitability/weights.json' with { type: 'json' }
+import weights from '../../../habitability/model/weights.json' with { type: 'json' }
 import { compareWithLabels, heldOutInputs } from '../../../scripts/training/evaluate.js'
 import { holds } from '../../support/property.js'
 import { EARTH, inputsOf, logBetween, nearMissRow, scoreOf, wildRow } from './support.js'

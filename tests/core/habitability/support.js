@@ -1,8 +1,8 @@
 import * as fc from 'fast-check'
 
-import { planetFromRow } from '../../../catalogue/planet.js'
-import { explainScore } from '../../../habitability/explanation.js'
-import { resolveInputs } from '../../../habitability/inputs.js'
+import { planetFromRow } from '../../../planet/record.js'
+import { explainScore } from '../../../habitability/explain/card.js'
+import { resolveInputs } from '../../../planet/inputs.js'
 import { describeResult } from '../../../habitability/result.js'
 import { scoreInputs } from '../../../habitability/score.js'
 import { i18n } from '../../../localization/i18n.js'

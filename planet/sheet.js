@@ -1,8 +1,8 @@
-import { DAYS_PER_YEAR } from '../habitability/inputs.js'
+import { DAYS_PER_YEAR } from './inputs.js'
 import { formatDecimals, formatLightYears, formatSignificant } from '../utils/format.js'
 import { caveatsOf } from './caveats.js'
 import { COLUMNS } from './columns.js'
-import { toLightYears } from './planet.js'
+import { toLightYears } from './record.js'
 
 const GROUPS = ['planet', 'orbit', 'star', 'discovery']
 const LIMIT_SIGNS = { 1: '< ', '-1': '> ', 0: '' }

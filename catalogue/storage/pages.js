@@ -1,5 +1,5 @@
-import { PARTS } from './parts.js'
-import { joinPages } from './table.js'
+import { PARTS } from './columnGroups.js'
+import { joinPages } from '../table.js'
 
 export const FORMAT = 1
 

@@ -1,8 +1,8 @@
 // The only module that touches the network.
 import axios from 'axios'
 
-import { CatalogueError } from './CatalogueError.js'
-import { QUERY } from './columns.js'
+import { CatalogueError } from '../CatalogueError.js'
+import { QUERY } from './query.js'
 import { MOST_BYTES, parseReply } from './reply.js'
 
 const TIME_LIMIT_MS = 60_000

@@ -1,6 +1,6 @@
-import { mapInSteps } from '../utils/slices.js'
-import { CatalogueError } from './CatalogueError.js'
-import { readName } from './values.js'
+import { mapInSteps } from '../../utils/slices.js'
+import { CatalogueError } from '../CatalogueError.js'
+import { readName } from '../../planet/cells.js'
 
 export const MOST_BYTES = 100e6
 const MOST_ROWS = 100_000

@@ -1,4 +1,4 @@
-import { matcherFor } from './search.js'
+import { matcherFor } from './names.js'
 
 const ORDERS = {
   name: (list) => list.byName,

@@ -1,11 +1,11 @@
 import upperFirst from 'lodash/upperFirst.js'
 
-import { gatherEvidence } from './explain/evidence.js'
-import { wordInsights } from './explain/insights.js'
-import { READING_OF, wordEstimates } from './explain/readings.js'
-import { FACTOR_FIELDS } from './explain/standings.js'
-import { HABITABLE_TOTAL } from './scorer.js'
-import { habitableZone, placeInZone, zoneBasis } from './zone.js'
+import { gatherEvidence } from './evidence.js'
+import { wordInsights } from './insights.js'
+import { READING_OF, wordEstimates } from './readings.js'
+import { FACTOR_FIELDS } from './standings.js'
+import { HABITABLE_TOTAL } from '../scorer.js'
+import { habitableZone, placeInZone, zoneBasis } from '../../planet/zone.js'
 
 function describeBars(evidence, score, t) {
   return Object.entries(FACTOR_FIELDS).map(([factor, field]) => ({

@@ -1,7 +1,7 @@
 /**
  * The column table. It drives the query, the mapping, the storage and the property sheet.
  *
- * Each line: archive name, field, the kind of value accepted (see values.js), and for a column on
+ * Each line: archive name, field, the kind of value accepted (see cells.js), and for a column on
  * the property sheet its group, unit and format. Its label is `properties:labels.<field>`.
  */
 const column = (archive, field, kind, group, unit, format = 'significant') => ({
@@ -62,7 +62,3 @@ export const COLUMNS = [
   extra('disc_telescope', 'telescope', 'text', 'discovery', null, 'plain'),
   extra('pl_controv_flag', 'disputed', 'flag', 'discovery', null, 'yesNo'),
 ]
-
-export const SOURCE_TABLE = 'pscomppars'
-
-export const QUERY = `select ${COLUMNS.map(({ archive }) => archive).join(',')} from ${SOURCE_TABLE}`

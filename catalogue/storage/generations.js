@@ -1,7 +1,7 @@
 // Writes can stop half way on iOS and the web. So each catalogue goes under keys of its own
 // generation, and one last write of the metadata switches to it. `store` is AsyncStorage.
-import { CatalogueError } from './CatalogueError.js'
-import { FORMAT, pageCount } from './pack.js'
+import { CatalogueError } from '../CatalogueError.js'
+import { FORMAT, pageCount } from './pages.js'
 
 const META_KEY = 'exoplanets:meta'
 const PAGE_KEY = /^exoplanets:catalogue:(\d+):/

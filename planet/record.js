@@ -1,5 +1,5 @@
 import { COLUMNS } from './columns.js'
-import { READERS } from './values.js'
+import { READERS } from './cells.js'
 
 const LIGHT_YEARS_PER_PARSEC = 3.26156
 

@@ -1,4 +1,4 @@
-import { mapInSteps } from '../utils/slices.js'
+import { mapInSteps } from '../../utils/slices.js'
 
 const DIGIT_ZERO = 48
 

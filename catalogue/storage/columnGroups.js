@@ -1,4 +1,4 @@
-import { COLUMNS } from './columns.js'
+import { COLUMNS } from '../../planet/columns.js'
 
 export const FACTORS = ['temperatureScore', 'sizeScore', 'atmosphereScore', 'stellarScore']
 export const RESULT_FIELDS = [...FACTORS, 'total', 'verdict']

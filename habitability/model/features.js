@@ -1,5 +1,5 @@
-import { SUN_TEFF_K } from './inputs.js'
-import { COOLEST_FITTED_K, HOTTEST_FITTED_K } from './zone.js'
+import { SUN_TEFF_K } from '../../planet/inputs.js'
+import { COOLEST_FITTED_K, HOTTEST_FITTED_K } from '../../planet/zone.js'
 
 /**
  * How each value reaches the network. It is held between `lowest` and `highest`, the range that
