@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import {
+  launchApp,
+  openPlanet,
+  pass,
+  press,
+  restartApp,
+  rowLabels,
+  rowNames,
+  search,
+} from '../support/renderApp.js'
+
+beforeEach(launchApp)
+
+test('acceptance 3: search narrows the list after 250 ms', async () => {
+  fireEvent.changeText(screen.getByLabelText('Search planets'), 'trappist')
+  await pass(249)
+  expect(screen.getByText('23 planets')).toBeOnTheScreen()
+  await pass(1)
+  expect(rowNames()).toEqual(['TRAPPIST-1 b', 'TRAPPIST-1 e', 'TRAPPIST-1 h'])
+  expect(screen.getByText('3 planets')).toBeOnTheScreen()
+})
+
+test('acceptance 4: method chips add up, and clear', async () => {
+  await press('Microlensing', 'checkbox')
+  expect(rowLabels()).toEqual([expect.stringContaining('Microlensing')])
+  expect(screen.getByText('1 planet')).toBeOnTheScreen()
+  await press('Imaging', 'checkbox')
+  expect(screen.getByText('3 planets')).toBeOnTheScreen()
+  await press('Imaging', 'checkbox')
+  await press('Microlensing', 'checkbox')
+  expect(screen.getByText('23 planets')).toBeOnTheScreen()
+})
+
+test('acceptance 5: the habitable filter lists scores of 60 or more', async () => {
+  await press('Potentially habitable only', 'switch')
+  expect(rowNames()).toContain('TRAPPIST-1 e')
+  for (const label of rowLabels()) {
+    expect(Number(/score (\d+), Likely temperate/.exec(label)[1])).toBeGreaterThanOrEqual(60)
+  }
+})
+
+test('leads with the best scores until a sort is chosen, which a search then keeps', async () => {
+  expect(screen.getByRole('radio', { name: /^Score/ })).toBeChecked()
+  await press(/^Distance/, 'radio')
+  await search('kepler')
+  expect(screen.getByRole('radio', { name: /^Distance/ })).toBeChecked()
+  expect(rowNames()).toContain('Kepler-16 b')
+})
+
+test('a row says in words all that it shows', async () => {
+  await search('55 Cnc e')
+  expect(rowLabels()).toEqual([
+    '55 Cnc e, 55 Cnc · Radial Velocity, Lava world, habitability score 0, Unlikely, 41.1 light-years',
+  ])
+})
+
+test('with no match, Clear filters clears them all', async () => {
+  await press('Imaging', 'checkbox')
+  await search('trappist')
+  expect(screen.getByText('No planets match')).toBeOnTheScreen()
+  await press('Clear filters')
+  expect(screen.getByText('23 planets')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Search planets')).toHaveDisplayValue('')
+})
+
+test('a search lasts for the session, and no longer', async () => {
+  await openPlanet('TRAPPIST-1 e')
+  await press('Back')
+  expect(rowNames()).toEqual(['TRAPPIST-1 e'])
+  await restartApp()
+  expect(screen.getByText('23 planets')).toBeOnTheScreen()
+})
