@@ -5,6 +5,9 @@ const LONGEST_TEXT = 120
 const LARGEST = 1e15
 const SMALLEST = 1e-15
 
+// Narrower than `Number`, which reads "" as 0 and "0x10" as 16.
+const DECIMAL = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i
+
 function readText(cell) {
   if (typeof cell !== 'string') return null
   const trimmed = cell.trim()
@@ -13,19 +16,45 @@ function readText(cell) {
 
 export const readName = (cell) => readText(cell)?.replace(/\s{2,}|[^\S ]/g, ' ') ?? null
 
-const texts = (read) => (rows, column) => rows.map((row) => read(row[column]))
+const numberInText = (cell) => (DECIMAL.test(readText(cell) ?? '') ? Number(cell) : NaN)
 
-const numbers =
-  (lowest, highest, { isWhole = false } = {}) =>
-  (rows, column) =>
+const texts = (read) => ({
+  read: (rows, column) => rows.map((row) => read(row[column])),
+  restore(cells) {
+    for (let row = 0, end = cells.length; row < end; row++) {
+      if (typeof cells[row] !== 'string' && cells[row] !== null) throw new Error('Not text')
+    }
+    return cells
+  },
+})
+
+// The range is tested in place in both loops: without a JIT, a call for each cell doubles the time.
+const numbers = (lowest, highest, { isWhole = false } = {}) => ({
+  read: (rows, column) =>
     rows.map((row) => {
-      const cell = row[column]
-      const fits = typeof cell === 'number' && cell >= lowest && cell <= highest
-      return fits && (!isWhole || cell % 1 === 0) ? cell : null
-    })
+      let cell = row[column]
+      if (typeof cell !== 'number') {
+        if (typeof cell !== 'string') return null
+        cell = numberInText(cell)
+      }
+      return cell >= lowest && cell <= highest && (!isWhole || cell % 1 === 0) ? cell : null
+    }),
+  restore(cells) {
+    for (let row = 0, end = cells.length; row < end; row++) {
+      const cell = cells[row]
+      if (cell === null) continue
+      if (typeof cell !== 'number') throw new Error('Not a number')
+      if (cell < lowest || cell > highest || (isWhole && cell % 1 !== 0)) cells[row] = null
+    }
+    return cells
+  },
+})
 
-/** For each kind of column: reads it from the archive's rows, with null for what does not fit. */
-export const READERS = {
+/**
+ * For each kind of column: `read` takes it from the archive's rows, with null for what does not
+ * fit. `restore` does the same to its stored cells, and throws on a type that is never stored.
+ */
+export const CELL_KINDS = {
   text: texts(readText),
   name: texts(readName),
   number: numbers(-LARGEST, LARGEST),

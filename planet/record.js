@@ -1,5 +1,5 @@
 import { COLUMNS } from './columns.js'
-import { READERS } from './cells.js'
+import { CELL_KINDS } from './cells.js'
 
 const LIGHT_YEARS_PER_PARSEC = 3.26156
 
@@ -9,7 +9,8 @@ export const toLightYears = (parsecs) =>
 /** Archive rows as a table: one array per field, with null for each missing value. */
 export function tableFromRows(rows) {
   const table = {}
-  for (const { archive, field, kind } of COLUMNS) table[field] = READERS[kind](rows, archive)
+  for (const { archive, field, kind } of COLUMNS)
+    table[field] = CELL_KINDS[kind].read(rows, archive)
   return table
 }
 

@@ -1,8 +1,12 @@
+import mapValues from 'lodash/mapValues.js'
+
 import * as fc from 'fast-check'
 
 import { COLUMNS } from '../../planet/columns.js'
 import { planetFromRow } from '../../planet/record.js'
 import { parseReply } from '../../catalogue/archive/reply.js'
+import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
+import { syntheticRows } from '../../scripts/standIn/syntheticRows.js'
 import { tableOfRows } from '../support/catalogue.js'
 import { holds } from '../support/property.js'
 
@@ -31,7 +35,7 @@ test.each([
   ['pl_insol', 'insolationEarth'],
   ['disc_year', 'discoveryYear'],
 ])('%s is missing when it is 0 or less, absurd or no number', (column, field) => {
-  for (const value of [0, -1, 1e308, '12', '', true, [1], {}, null, Infinity, NaN]) {
+  for (const value of [0, -1, 1e308, '-12', '1e308', '', true, [1], {}, null, Infinity, NaN]) {
     expect(planetFromRow({ [column]: value })[field]).toBeNull()
   }
 })
@@ -82,4 +86,20 @@ test('whatever a cell holds, its field is null, a finite number or some text', (
       return read === null || Number.isFinite(read) || (typeof read === 'string' && read !== '')
     })
   )
+})
+
+test('numbers that come as text are read as the numbers they are', () => {
+  const asText = (row) => mapValues(row, (cell) => (cell === null ? '' : ` ${cell}`))
+  const rows = [...SAMPLE_ROWS, ...syntheticRows(200)]
+  expect(tableOfRows(rows.map(asText))).toEqual(tableOfRows(rows))
+})
+
+test.each([
+  ['+1.50', 1.5],
+  ['.5', 0.5],
+  ['2.', 2],
+  ['9.2E-01', 0.92],
+  ...['', ' ', '0x10', '1,5', '1 2', '12 km', '<2', 'NaN', 'Infinity'].map((text) => [text, null]),
+])('the text "%s" as a number is %s', (text, number) => {
+  expect(planetFromRow({ st_age: text }).starAgeGyr).toBe(number)
 })
