@@ -1,41 +1,13 @@
-import { describeVisual } from '../globe/visual.js'
-import { resolveInputs } from '../planet/inputs.js'
-import { scoreInputs } from '../habitability/score.js'
-import { orderBy, sortNames } from './search/sorts.js'
-import { FACTORS, RESULT_FIELDS, VISUAL_FIELDS } from './storage/columnGroups.js'
+import omit from 'lodash/omit.js'
+
 import { planetCursor, tableFromRows } from '../planet/record.js'
 import { rowsByName } from './archive/reply.js'
-import { searchKeysOf } from './search/names.js'
-import { joinPages, tableOf } from './table.js'
-
-/** Raise this when visuals, search keys or sort orders change, so that stored ones are redone. */
-export const BUILD_REVISION = 1
+import { assessPlanet, INDEX_COLUMNS, ROW_COLUMNS, WORKING_COLUMNS } from './derivedColumns.js'
+import { sortNames } from './search/sorts.js'
+import { joinPages } from './table.js'
 
 const ROWS_PER_STEP = 100
-
-// Finer than any bar can show, and far shorter to store.
-const shorten = (share) => (share === null ? null : Math.round(share * 1e4) / 1e4)
-
-function deriveColumns(moveTo, start, end) {
-  const names = []
-  const scores = []
-  const visuals = []
-  for (let row = start; row < end; row++) {
-    const planet = moveTo(row)
-    const inputs = resolveInputs(planet)
-    const score = scoreInputs(inputs)
-    names.push(planet.name)
-    scores.push(score)
-    visuals.push(describeVisual(planet.name, inputs, score.atmosphereScore))
-  }
-  const columns = {
-    searchKey: searchKeysOf(names),
-    ...tableOf(scores, [...RESULT_FIELDS, 'output']),
-    ...tableOf(visuals, VISUAL_FIELDS),
-  }
-  for (const field of [...FACTORS, 'glow']) columns[field] = columns[field].map(shorten)
-  return columns
-}
+const READ_SHARE = 0.3
 
 function* inSteps(count, progressFrom, progressTo, makePage) {
   const pages = []
@@ -46,20 +18,30 @@ function* inSteps(count, progressFrom, progressTo, makePage) {
   return joinPages(pages)
 }
 
-const READ_SHARE = 0.3
+function assessRows(moveTo, start, end) {
+  const columns = Object.entries({ ...ROW_COLUMNS, ...WORKING_COLUMNS })
+  const takers = columns.map(([, take]) => take)
+  const cells = columns.map(() => [])
+  for (let row = start; row < end; row++) {
+    const assessment = assessPlanet(moveTo(row))
+    for (let i = 0; i < takers.length; i++) cells[i][row - start] = takers[i](assessment)
+  }
+  return Object.fromEntries(columns.map(([field], i) => [field, cells[i]]))
+}
 
-/** Gives a table of planets its results, visuals and index, in place of any it had. */
-export function* deriveTable(table) {
-  const moveTo = planetCursor(table)
-  const { output, ...derived } = yield* inSteps(table.name.length, READ_SHARE, 1, (start, end) =>
-    deriveColumns(moveTo, start, end)
+/** Adds the derived columns to a table of the archive's fields. */
+export function* deriveTable(planets) {
+  const moveTo = planetCursor(planets)
+  const assessed = yield* inSteps(planets.name.length, READ_SHARE, 1, (start, end) =>
+    assessRows(moveTo, start, end)
   )
-  yield 1
-  const byScore = orderBy(output, -1)
-  yield 1
-  const byDistance = orderBy(table.distanceParsec, 1)
-  yield 1
-  return { ...table, ...derived, byScore, byDistance, byYear: orderBy(table.discoveryYear, -1) }
+  const table = { ...planets, ...assessed }
+  for (const [field, derive] of Object.entries(INDEX_COLUMNS)) {
+    yield 1
+    const column = derive(table)
+    table[field] = Array.isArray(column) ? column : yield* column
+  }
+  return omit(table, Object.keys(WORKING_COLUMNS))
 }
 
 /** Turns the archive's rows into the whole table. */

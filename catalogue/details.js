@@ -1,12 +1,12 @@
-import { RESULT_FIELDS, VISUAL_FIELDS } from './storage/columnGroups.js'
+import { describeVisual } from '../globe/visual.js'
+import { scoreInputs } from '../habitability/score.js'
+import { resolveInputs } from '../planet/inputs.js'
 import { planetAt } from '../planet/record.js'
-import { recordAt } from './table.js'
 
-/** The Planet, its stored score and its Visual, from a row of the whole table. */
+/** The Planet, its score and its Visual, worked out from the archive's fields in a row. */
 export function detailsAt(table, row) {
-  return {
-    planet: planetAt(table, row),
-    score: recordAt(table, RESULT_FIELDS, row),
-    visual: { planetName: table.name[row], ...recordAt(table, VISUAL_FIELDS, row) },
-  }
+  const planet = planetAt(table, row)
+  const inputs = resolveInputs(planet)
+  const score = scoreInputs(inputs)
+  return { planet, score, visual: describeVisual(planet.name, inputs, score.atmosphereScore) }
 }

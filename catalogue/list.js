@@ -1,10 +1,21 @@
 import range from 'lodash/range.js'
 
-import { kindOf } from '../globe/visual.js'
-import { PARTS } from './storage/columnGroups.js'
 import { toLightYears } from '../planet/record.js'
+import { ROW_COLUMNS } from './derivedColumns.js'
 import { indexNames } from './search/names.js'
 import { recordAt } from './table.js'
+
+/** The archive's fields that the list has from launch. To give it another, add a line. */
+export const LISTED_FIELDS = [
+  'name',
+  'hostName',
+  'discoveryMethod',
+  'discoveryYear',
+  'distanceParsec',
+  'disputed',
+]
+
+const SUMMARY_FIELDS = [...LISTED_FIELDS, ...Object.keys(ROW_COLUMNS)]
 
 function methodsByCount(column) {
   const counts = new Map()
@@ -30,10 +41,6 @@ export const rowOf = (list, name) => list.table.name.indexOf(name)
 
 /** What a list shows of a planet. */
 export function summaryAt({ table }, row) {
-  const summary = recordAt(table, PARTS.list, row)
-  return {
-    ...summary,
-    kind: kindOf(summary),
-    distanceLy: toLightYears(summary.distanceParsec),
-  }
+  const summary = recordAt(table, SUMMARY_FIELDS, row)
+  return { ...summary, distanceLy: toLightYears(summary.distanceParsec) }
 }

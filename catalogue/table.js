@@ -12,7 +12,3 @@ export function joinPages(pages) {
 export function recordAt(table, fields, row) {
   return Object.fromEntries(fields.map((field) => [field, table[field][row]]))
 }
-
-export function tableOf(records, fields) {
-  return Object.fromEntries(fields.map((field) => [field, records.map((record) => record[field])]))
-}

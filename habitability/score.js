@@ -3,7 +3,7 @@ import weights from './model/weights.json' with { type: 'json' }
 
 const scorer = createScorer(weights)
 
-/** Changes whenever a score might, and starts with "fallback" when the weights are unusable. */
+/** Names the weights, and starts with "fallback" when the weights are unusable. */
 export const MODEL_VERSION = scorer.modelVersion
 export const IS_FALLBACK = scorer.isFallback
 

@@ -2,9 +2,6 @@ import { hashText } from '../utils/random.js'
 import { computeFactors } from './factors.js'
 import { loadNetwork } from './model/network.js'
 
-/** Raise this when inputs, factors, features or classes change, so that stored scores are redone. */
-const RULES_REVISION = 1
-
 export const FEWEST_KEY_INPUTS = 2
 export const HABITABLE_TOTAL = 60
 export const HABITABLE_FACTOR = 0.5
@@ -26,7 +23,7 @@ export function classify(total, { temperatureScore, sizeScore }) {
 export function createScorer(weights) {
   const network = loadNetwork(weights)
   const model = network ?? weightedMean
-  const modelName = network
+  const modelVersion = network
     ? `network-${hashText(JSON.stringify(weights)).toString(16)}`
     : 'fallback-weighted-mean'
 
@@ -39,5 +36,5 @@ export function createScorer(weights) {
     return score
   }
 
-  return { scoreInputs, modelVersion: `${modelName}-r${RULES_REVISION}`, isFallback: !network }
+  return { scoreInputs, modelVersion, isFallback: !network }
 }

@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { create } from 'zustand'
 
 import { ARCHIVE_ADDRESS } from '../catalogue/archive/address'
-import { installCatalogue, openCatalogue } from '../catalogue/library.js'
 import { fetchCatalogue } from '../catalogue/archive/request.js'
+import { installCatalogue } from '../catalogue/install.js'
+import { openCatalogue } from '../catalogue/open.js'
 import { createQueue } from '../utils/queue.js'
 
 const DOWNLOAD_SHARE = 0.7
@@ -43,7 +44,7 @@ export async function downloadCatalogue() {
   useCatalogue.setState({ progress: 0 })
   const rows = await fetchCatalogue(ARCHIVE_ADDRESS, report(0, DOWNLOAD_SHARE))
   const catalogue = await inTurn(() =>
-    installCatalogue(AsyncStorage, rows, report(DOWNLOAD_SHARE, 1 - DOWNLOAD_SHARE))
+    installCatalogue(AsyncStorage, rows, { onProgress: report(DOWNLOAD_SHARE, 1 - DOWNLOAD_SHARE) })
   )
   useCatalogue.setState({ ...catalogue, damage: null })
   return catalogue.meta

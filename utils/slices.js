@@ -26,12 +26,15 @@ export function runAtOnce(work) {
   }
 }
 
-/** Like `items.map`, as work that can be sliced. It reports no progress. */
-export function* mapInSteps(items, convert) {
-  const steps = []
+/** Converts `items` a batch at a time, as work that can be sliced. It reports no progress. */
+export function* inBatches(items, convertBatch) {
+  const batches = []
   for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
-    steps.push(items.slice(start, start + ITEMS_PER_STEP).map(convert))
+    batches.push(convertBatch(items.slice(start, start + ITEMS_PER_STEP)))
     yield 0
   }
-  return [].concat(...steps)
+  return [].concat(...batches)
 }
+
+/** Like `items.map`, as work that can be sliced. */
+export const mapInSteps = (items, convert) => inBatches(items, (batch) => batch.map(convert))

@@ -3,7 +3,7 @@ import { CatalogueError } from '../CatalogueError.js'
 import { readName } from '../../planet/cells.js'
 
 export const MOST_BYTES = 100e6
-const MOST_ROWS = 100_000
+export const MOST_ROWS = 100_000
 
 /** The rows of a reply's text. The archive can answer 200 with an error page: that throws. */
 export function parseReply(text) {

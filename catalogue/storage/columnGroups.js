@@ -1,31 +1,21 @@
+import { MODEL_VERSION } from '../../habitability/score.js'
 import { COLUMNS } from '../../planet/columns.js'
+import { hashText } from '../../utils/random.js'
+import { CACHE_REVISION, INDEX_COLUMNS, ROW_COLUMNS } from '../derivedColumns.js'
+import { LISTED_FIELDS } from '../list.js'
 
-export const FACTORS = ['temperatureScore', 'sizeScore', 'atmosphereScore', 'stellarScore']
-export const RESULT_FIELDS = [...FACTORS, 'total', 'verdict']
-export const VISUAL_FIELDS = ['type', 'baseColor', 'bands', 'rings', 'glow', 'seed']
-
-const LISTED = [
-  'name',
-  'hostName',
-  'discoveryMethod',
-  'discoveryYear',
-  'distanceParsec',
-  'total',
-  'verdict',
-  'type',
-  'baseColor',
-]
-const unlisted = (fields) => fields.filter((field) => !LISTED.includes(field))
-
-/** The catalogue is one table, in name order. It is stored in these parts, by column. */
-export const PARTS = {
-  list: LISTED,
-  index: ['searchKey', 'byDistance', 'byYear', 'byScore'],
-  planets: unlisted(COLUMNS.map(({ field }) => field)),
-  results: unlisted(RESULT_FIELDS),
-  visuals: unlisted(VISUAL_FIELDS),
+/**
+ * The catalogue is one table, in name order, stored in these groups of columns. `list` and `cache`
+ * are read at launch, and `planets` after the first paint. In every release the archive's fields
+ * are in `list` and `planets`, though one may move between the two.
+ */
+export const COLUMN_GROUPS = {
+  list: LISTED_FIELDS,
+  planets: COLUMNS.map(({ field }) => field).filter((field) => !LISTED_FIELDS.includes(field)),
+  cache: Object.keys({ ...ROW_COLUMNS, ...INDEX_COLUMNS }),
 }
 
-/** What the list needs. The rest is read after the first paint. */
-export const FIRST_PARTS = ['list', 'index']
-export const LATER_PARTS = Object.keys(PARTS).filter((part) => !FIRST_PARTS.includes(part))
+const layout = hashText(JSON.stringify(COLUMN_GROUPS)).toString(16)
+
+/** A catalogue that was stored with any other version is rebuilt from its archive fields. */
+export const CACHE_VERSION = `${CACHE_REVISION} ${MODEL_VERSION} ${layout}`

@@ -1,12 +1,16 @@
 // Writes can stop half way on iOS and the web. So each catalogue goes under keys of its own
 // generation, and one last write of the metadata switches to it. `store` is AsyncStorage.
+import mapValues from 'lodash/mapValues.js'
+import range from 'lodash/range.js'
+
+import { MOST_ROWS } from '../archive/reply.js'
 import { CatalogueError } from '../CatalogueError.js'
 import { FORMAT, pageCount } from './pages.js'
 
 const META_KEY = 'exoplanets:meta'
 const PAGE_KEY = /^exoplanets:catalogue:(\d+):/
 
-const pageKey = (generation, part, page) => `exoplanets:catalogue:${generation}:${part}:${page}`
+const pageKey = (generation, group, page) => `exoplanets:catalogue:${generation}:${group}:${page}`
 const generationOf = (key) => Number(PAGE_KEY.exec(key)[1])
 const totalLength = (texts) => texts.reduce((sum, text) => sum + text.length, 0)
 
@@ -20,22 +24,20 @@ export async function readMeta(store) {
   const isWhole =
     meta.format === FORMAT &&
     Number.isInteger(meta.generation) &&
-    pageCount(meta.planetCount) > 0 &&
-    !Number.isNaN(Date.parse(meta.fetchedAt))
+    Number.isInteger(meta.planetCount) &&
+    meta.planetCount > 0 &&
+    meta.planetCount <= MOST_ROWS &&
+    new Date(meta.fetchedAt).toISOString() === meta.fetchedAt
   if (!isWhole) throw new Error('Unreadable metadata')
   return meta
 }
 
-/** The packed pages of the given parts. Throws if one is missing or has changed in length. */
-export async function readParts(store, meta, parts) {
-  const pages = [...Array(pageCount(meta.planetCount)).keys()]
-  const read = async (part) => {
-    const pairs = await store.multiGet(pages.map((page) => pageKey(meta.generation, part, page)))
-    const texts = pairs.map(([, text]) => text ?? '')
-    if (totalLength(texts) !== meta.lengths[part]) throw new Error(`Incomplete part: ${part}`)
-    return [part, texts]
-  }
-  return Object.fromEntries(await Promise.all(parts.map(read)))
+/** The packed pages of a group of columns. Throws if one is missing or has changed in length. */
+export async function readPages(store, meta, group) {
+  const keys = range(pageCount(meta.planetCount)).map((i) => pageKey(meta.generation, group, i))
+  const texts = (await store.multiGet(keys)).map(([, text]) => text ?? '')
+  if (totalLength(texts) !== meta.lengths[group]) throw new Error(`Incomplete pages: ${group}`)
+  return texts
 }
 
 /** Deletes the pages that the metadata does not point to. What it cannot do now, it does later. */
@@ -50,18 +52,18 @@ export async function sweep(store) {
   }
 }
 
-/** Replaces the stored catalogue, wholly or not at all. */
-export async function writeCatalogue(store, packed, facts) {
-  await sweep(store)
+/** Replaces the stored catalogue, wholly or not at all. `isOldUnusable` frees its room first. */
+export async function writeCatalogue(store, packed, facts, { isOldUnusable = false } = {}) {
   try {
+    if (isOldUnusable) await store.removeItem(META_KEY)
+    await sweep(store)
     const generation = Math.max(0, ...(await storedPageKeys(store)).map(generationOf)) + 1
-    const parts = Object.entries(packed)
     await store.multiSet(
-      parts.flatMap(([part, texts]) =>
-        texts.map((text, page) => [pageKey(generation, part, page), text])
+      Object.entries(packed).flatMap(([group, texts]) =>
+        texts.map((text, page) => [pageKey(generation, group, page), text])
       )
     )
-    const lengths = Object.fromEntries(parts.map(([part, texts]) => [part, totalLength(texts)]))
+    const lengths = mapValues(packed, totalLength)
     await store.setItem(META_KEY, JSON.stringify({ ...facts, format: FORMAT, generation, lengths }))
   } catch (cause) {
     throw new CatalogueError('storage', { cause })

@@ -1,5 +1,7 @@
-import { PARTS } from './columnGroups.js'
+import { CELL_KINDS } from '../../planet/cells.js'
+import { COLUMNS } from '../../planet/columns.js'
 import { joinPages } from '../table.js'
+import { COLUMN_GROUPS } from './columnGroups.js'
 
 export const FORMAT = 1
 
@@ -17,53 +19,59 @@ function packColumn(cells) {
   return { values, codes: cells.map((cell) => codeOf.get(cell)) }
 }
 
-function unpackColumn(column) {
-  if (Array.isArray(column)) return column
-  const { values, codes } = column
-  for (let row = 0; row < codes.length; row++) codes[row] = values[codes[row]]
+function unpackColumn(column, restore) {
+  if (Array.isArray(column)) return restore(column)
+  const values = restore(column.values)
+  const { codes } = column
+  for (let row = 0, end = codes.length; row < end; row++) codes[row] = values[codes[row] | 0]
+  if (codes.includes(undefined)) throw new Error('Unknown code')
   return codes
 }
 
-/** A table as strings: for each part, its pages. */
+/** A table as strings: for each group of columns, its pages. */
 export function* packTable(table) {
   const packed = {}
-  for (const [part, fields] of Object.entries(PARTS)) {
-    packed[part] = []
+  for (const [group, fields] of Object.entries(COLUMN_GROUPS)) {
+    packed[group] = []
     for (let start = 0; start < table.name.length; start += ROWS_PER_PAGE) {
       const columns = {}
       for (const field of fields) {
         columns[field] = packColumn(table[field].slice(start, start + ROWS_PER_PAGE))
         yield 1
       }
-      packed[part].push(JSON.stringify({ format: FORMAT, columns }))
+      packed[group].push(JSON.stringify({ format: FORMAT, columns }))
     }
   }
   return packed
 }
 
-function unpackPage(part, text, length) {
-  const { format, columns } = JSON.parse(text)
-  if (format !== FORMAT) throw new Error(`Unknown format: ${format}`)
-  const page = {}
-  for (const field of PARTS[part]) {
-    // A property that is newer than the stored catalogue is missing until the next refresh.
-    const isNewProperty = part === 'planets' && !(field in columns)
-    page[field] = isNewProperty ? Array(length).fill(null) : unpackColumn(columns[field])
-    if (page[field].length !== length) throw new Error(`Wrong length: ${field}`)
+/** Takes those columns that `restorers` names, and passes the cells of each through its own. */
+function* unpackPages(texts, rowCount, restorers) {
+  const pages = []
+  for (const text of texts) {
+    const { format, columns } = JSON.parse(text)
+    if (format !== FORMAT) throw new Error(`Unknown format: ${format}`)
+    const page = {}
+    const length = Math.min(ROWS_PER_PAGE, rowCount - pages.length * ROWS_PER_PAGE)
+    for (const [field, restore] of restorers.filter(([field]) => field in columns)) {
+      page[field] = unpackColumn(columns[field], restore)
+      if (page[field].length !== length) throw new Error(`Wrong length: ${field}`)
+    }
+    if (pages.length > 0 && `${Object.keys(page)}` !== `${Object.keys(pages[0])}`) {
+      throw new Error('Pages with different columns')
+    }
+    pages.push(page)
+    yield 1
   }
-  return page
+  return joinPages(pages)
 }
 
-/** The columns of the given parts. Throws if a page is not as it was packed. */
-export function* unpackTable(packed, rowCount) {
-  const table = {}
-  for (const [part, texts] of Object.entries(packed)) {
-    const pages = []
-    for (const [page, text] of texts.entries()) {
-      pages.push(unpackPage(part, text, Math.min(ROWS_PER_PAGE, rowCount - page * ROWS_PER_PAGE)))
-      yield 1
-    }
-    Object.assign(table, joinPages(pages))
-  }
-  return table
-}
+const ARCHIVE_RESTORERS = COLUMNS.map(({ field, kind }) => [field, CELL_KINDS[kind].restore])
+const CACHE_RESTORERS = COLUMN_GROUPS.cache.map((field) => [field, (cells) => cells])
+
+/** Whichever of the archive's fields the pages hold. Throws if a cell is not of its field's type. */
+export const unpackArchiveFields = (texts, rowCount) =>
+  unpackPages(texts, rowCount, ARCHIVE_RESTORERS)
+
+/** The derived columns, from pages that their checksums vouch for. */
+export const unpackCache = (texts, rowCount) => unpackPages(texts, rowCount, CACHE_RESTORERS)

@@ -24,6 +24,7 @@ export default {
     tooLarge: 'The reply was too large to be the catalogue.',
     storage: 'The catalogue could not be stored. This device may be full.',
     damaged: 'Your saved planets and notes are untouched.',
+    scoring: 'The planets could not be scored, which is a fault in the app. Nothing was deleted.',
     unexpected: 'The reply could not be processed.',
   },
   refresh: {

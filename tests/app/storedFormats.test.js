@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { detailsAt } from '../../catalogue/details.js'
-import { openCatalogue } from '../../catalogue/library.js'
+import { openCatalogue } from '../../catalogue/open.js'
 import { planetFromRow } from '../../planet/record.js'
 import { readSaved } from '../../saved/records.js'
 import format1 from '../fixtures/storage-format-1.json'

@@ -1,6 +1,6 @@
 import { CatalogueError } from '../../catalogue/CatalogueError.js'
 import { detailsAt } from '../../catalogue/details.js'
-import { packTable, unpackTable } from '../../catalogue/storage/pages.js'
+import { packTable, unpackArchiveFields } from '../../catalogue/storage/pages.js'
 import { parseReply } from '../../catalogue/archive/reply.js'
 import { propertySheet } from '../../planet/sheet.js'
 import { describeResult } from '../../habitability/result.js'
@@ -34,7 +34,9 @@ function mutatedReply(seed) {
 
 function importAndShow(reply) {
   const built = tableOfRows(parseReply(reply))
-  const table = runAtOnce(unpackTable(runAtOnce(packTable(built)), built.name.length))
+  const { list, planets } = runAtOnce(packTable(built))
+  const unpack = (pages) => runAtOnce(unpackArchiveFields(pages, built.name.length))
+  const table = { ...unpack(list), ...unpack(planets) }
   for (const row of table.name.keys()) {
     const { planet, score } = detailsAt(table, row)
     expect(score.total === null || (score.total >= 0 && score.total <= 100)).toBe(true)

@@ -34,5 +34,4 @@ export const HOSTS = {
 }
 
 /** The keys that docs/storage.md describes. */
-export const DOCUMENTED_KEY =
-  /^exoplanets:(meta|saved:.+|catalogue:\d+:(list|index|planets|results|visuals):\d+)$/
+export const DOCUMENTED_KEY = /^exoplanets:(meta|saved:.+|catalogue:\d+:(list|planets|cache):\d+)$/

@@ -1,0 +1,42 @@
+// What the list needs beyond the archive's own fields. These columns are stored as a cache, which
+// is worked out again from those fields when it is outdated or unreadable. To add one, add a line.
+import { describeVisual, kindOf } from '../globe/visual.js'
+import { scoreInputs } from '../habitability/score.js'
+import { resolveInputs } from '../planet/inputs.js'
+import { inBatches } from '../utils/slices.js'
+import { searchKeysOf } from './search/names.js'
+import { orderBy } from './search/sorts.js'
+
+/** Raise this when the values in a column change. A new or renamed column needs no raise. */
+export const CACHE_REVISION = 2
+
+/** What the row columns are taken from. `planet` is a cursor: keep its values, and not it. */
+export function assessPlanet(planet) {
+  const inputs = resolveInputs(planet)
+  const score = scoreInputs(inputs)
+  return { planet, score, visual: describeVisual(planet.name, inputs, score.atmosphereScore) }
+}
+
+/** One value for each planet, from its assessment. A list row has them all under these names. */
+export const ROW_COLUMNS = {
+  total: ({ score }) => score.total,
+  verdict: ({ score }) => score.verdict,
+  kind: ({ visual }) => kindOf(visual),
+  baseColor: ({ visual }) => visual.baseColor,
+}
+
+/** The same, for values that only the index columns need. They are not stored. */
+export const WORKING_COLUMNS = {
+  unroundedScore: ({ score }) => score.output,
+}
+
+/**
+ * Columns that take the whole table, with the columns above, to work out. Each gives an array as
+ * long as the table or, if that takes over a few milliseconds, a generator of one (utils/slices.js).
+ */
+export const INDEX_COLUMNS = {
+  searchKey: (table) => inBatches(table.name, searchKeysOf),
+  byScore: (table) => orderBy(table.unroundedScore, -1),
+  byDistance: (table) => orderBy(table.distanceParsec, 1),
+  byYear: (table) => orderBy(table.discoveryYear, -1),
+}

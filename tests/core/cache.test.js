@@ -1,0 +1,103 @@
+import { ROW_COLUMNS } from '../../catalogue/derivedColumns.js'
+import { detailsAt } from '../../catalogue/details.js'
+import { installCatalogue } from '../../catalogue/install.js'
+import { summaryAt } from '../../catalogue/list.js'
+import { openCatalogue } from '../../catalogue/open.js'
+import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
+import { createStorage } from '../support/storageDouble.js'
+
+const META = 'exoplanets:meta'
+const CACHE = 'exoplanets:catalogue:1:cache:0'
+
+let store, catalogue
+beforeEach(async () => {
+  store = createStorage()
+  catalogue = await installCatalogue(store, SAMPLE_ROWS)
+})
+
+async function edit(key, change) {
+  const text = await store.getItem(key)
+  expect(change(text)).not.toBe(text)
+  await store.setItem(key, change(text))
+}
+
+const outdate = () => edit(META, (text) => text.replace('"cacheVersion":"', '$&older '))
+
+/** Opens the store with the app's modules loaded afresh, as changed by `arrange`. */
+async function openInAnotherRelease(arrange) {
+  let open
+  jest.isolateModules(() => {
+    arrange()
+    open = require('../../catalogue/open.js').openCatalogue
+  })
+  const onList = jest.fn()
+  return { ...(await open(store, onList)), wasRebuilt: onList.mock.calls.length === 0 }
+}
+
+test('a row agrees with the page that it opens', () => {
+  for (const row of catalogue.table.name.keys()) {
+    const { planet, score } = detailsAt(catalogue.table, row)
+    expect(summaryAt(catalogue.list, row)).toMatchObject({
+      name: planet.name,
+      total: score.total,
+      verdict: score.verdict,
+      disputed: planet.extra.disputed,
+    })
+  }
+})
+
+test.each([
+  ['outdated', outdate],
+  ['missing', () => store.removeItem(CACHE)],
+  ['cut short', () => edit(CACHE, (text) => text.slice(0, -9))],
+  ['changed by a letter', () => edit(CACHE, (text) => text.replace('temperate', 'temperatf'))],
+  ['without its checksums', () => edit(META, (text) => text.replace('cacheChecksums', 'x'))],
+])('a cache that is %s is never shown, and is rebuilt once with the date kept', async (_, harm) => {
+  await harm()
+  const onList = jest.fn()
+  for (const timesListedEarly of [0, 1]) {
+    const { meta, table } = await openCatalogue(store, onList)
+    expect({ meta, table }).toEqual({ meta: catalogue.meta, table: catalogue.table })
+    expect(onList).toHaveBeenCalledTimes(timesListedEarly)
+  }
+})
+
+test('a rebuilt cache is shown even with no room to store it', async () => {
+  await outdate()
+  store.capacity = store.bytes()
+  const before = store.entries()
+  expect((await openCatalogue(store)).table).toEqual(catalogue.table)
+  expect(store.entries()).toEqual(before)
+})
+
+test('a release with one more sort and row field opens what this one stored', async () => {
+  const { list, wasRebuilt } = await openInAnotherRelease(() => {
+    const derived = require('../../catalogue/derivedColumns.js')
+    derived.ROW_COLUMNS.sizeScore = ({ score }) => score.sizeScore
+    derived.INDEX_COLUMNS.byNameBackwards = (table) => [...table.name.keys()].reverse()
+    require('../../catalogue/list.js').LISTED_FIELDS.push('radiusEarth')
+  })
+  expect(wasRebuilt).toBe(true)
+  expect(list.table.byNameBackwards[0]).toBe(SAMPLE_ROWS.length - 1)
+  expect(list.table.sizeScore).toContain(1)
+  expect((await openCatalogue(store)).table).toEqual(catalogue.table)
+})
+
+test('the same release rebuilds nothing, and one whose model fails to load does', async () => {
+  expect((await openInAnotherRelease(() => {})).wasRebuilt).toBe(false)
+  const fallback = await openInAnotherRelease(() =>
+    jest.doMock('../../habitability/model/weights.json', () => ({}))
+  )
+  jest.dontMock('../../habitability/model/weights.json')
+  expect(fallback.wasRebuilt).toBe(true)
+  expect(fallback.table.total).not.toEqual(catalogue.table.total)
+})
+
+test('a bug in scoring is not called damage, and deletes nothing', async () => {
+  await outdate()
+  const before = store.entries()
+  const total = jest.spyOn(ROW_COLUMNS, 'total').mockImplementation(() => null.total)
+  await expect(openCatalogue(store)).rejects.toMatchObject({ reason: 'scoring' })
+  total.mockRestore()
+  expect(store.entries()).toEqual(before)
+})
