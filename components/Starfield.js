@@ -3,6 +3,7 @@ import Animated, { css } from 'react-native-reanimated'
 
 import farStars from '../assets/stars-far.png'
 import nearStars from '../assets/stars-near.png'
+import { useIsInFront } from './useIsInFront.js'
 import { useReducedMotion } from './useReducedMotion.js'
 
 const MARGIN = 60
@@ -22,9 +23,13 @@ const LAYERS = [
   { source: nearStars, motion: drift(MARGIN, 50) },
 ]
 
-/** Two layers of stars that drift at different speeds, off the JavaScript thread. */
+/**
+ * Two layers of stars that drift at different speeds. Each of their frames is work for the UI
+ * thread, seen or not, so they pause on a covered screen and in the background.
+ */
 export function Starfield() {
   const isStill = useReducedMotion()
+  const animationPlayState = useIsInFront() ? 'running' : 'paused'
   const { width, height } = useWindowDimensions()
   const size = { width: width + MARGIN, height: height + MARGIN }
   return (
@@ -33,7 +38,7 @@ export function Starfield() {
         <Animated.View
           key={layer}
           testID='stars'
-          style={[StyleSheet.absoluteFill, size, !isStill && motion]}
+          style={[StyleSheet.absoluteFill, size, !isStill && { ...motion, animationPlayState }]}
         >
           <Image source={source} resizeMode='cover' fadeDuration={0} style={size} />
         </Animated.View>

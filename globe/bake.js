@@ -5,25 +5,28 @@ import { surfaceBakeShader } from './shaders/bake.js'
 import { RING_BAKE_SHADER, RING_TEXELS } from './shaders/rings.js'
 
 const FACES = 6
-const PREVIEW_SIZE = 160
+
+// Texels along a face. The first frame waits for the sketch, and the draft follows within a fade.
+const SKETCH_SIZE = 64
+const DRAFT_SIZE = 256
 const LARGEST_SIZE = 1024
 const SIZE_STEP = 128
 
 /** A frame bakes no more than this, so that a weak GPU is never held by one long draw. */
-const TEXELS_PER_STEP = 2 ** 17
+const TEXELS_PER_STRIP = 2 ** 17
 
 const MIPMAPPED = { depthBuffer: false, generateMipmaps: true, minFilter: LinearMipmapLinearFilter }
 
 /** A face spans a quarter turn. It gets about a texel for each pixel, as far as memory allows. */
 function faceSizeFor(radiusInPixels) {
   const steps = Math.round((radiusInPixels * Math.PI) / 2 / SIZE_STEP)
-  return Math.min(LARGEST_SIZE, Math.max(2, steps) * SIZE_STEP)
+  return Math.min(LARGEST_SIZE, Math.max(DRAFT_SIZE, steps * SIZE_STEP))
 }
 
 /** Fills a cube map strip by strip, and pauses between strips. */
 function* fillCube(renderer, pass, cube) {
   const size = cube.width
-  const rows = Math.min(size, Math.floor(TEXELS_PER_STEP / size))
+  const rows = Math.min(size, Math.floor(TEXELS_PER_STRIP / size))
   // three reserves room for mipmaps only if they are on now, and rebuilds them after every draw.
   renderer.initRenderTarget(cube)
   cube.scissorTest = true
@@ -43,30 +46,55 @@ function* fillCube(renderer, pass, cube) {
 }
 
 /**
- * Bakes a planet's surface into an RGBA8 cube map. A coarse one is ready at once, and each call of
- * `refine` adds a strip to the sharp one, which takes its place when it is whole.
+ * expo-gl queues work without limit, and on Android a view cannot close until its queue is empty.
+ * It has no fences, and its `finish` is only queued too, but a question waits for its answer.
  */
-export function bakeSurface(renderer, { world, traits }, largestRadiusInPixels) {
+function waitForGpu(gl) {
+  gl.finish()
+  gl.getError()
+}
+
+/**
+ * A planet's surface, baked into ever finer RGBA8 cube maps. The first call of `refine` bakes the
+ * whole sketch, and each later one a strip of the next map, which is shown once it is whole.
+ */
+export function createSurface(renderer, { world, traits }, largestRadiusInPixels) {
   const fragment = surfaceBakeShader(world)
   const pass = createPass(renderer, { fragment, traits, inputs: { face: 0, texelAngle: 0 } })
-  const preview = new WebGLCubeRenderTarget(PREVIEW_SIZE, MIPMAPPED)
-  const sharp = new WebGLCubeRenderTarget(faceSizeFor(largestRadiusInPixels), MIPMAPPED)
-  Array.from(fillCube(renderer, pass, preview))
-  const strips = fillCube(renderer, pass, sharp)
+  const sizes = [...new Set([SKETCH_SIZE, DRAFT_SIZE, faceSizeFor(largestRadiusInPixels)])]
+  const cubes = []
+  let wholeCount = 0
+  let strips = null
 
-  const surface = {
-    cube: preview,
-    isSharp: false,
+  function dropCubesFrom(index) {
+    for (const cube of cubes.splice(index)) cube.dispose()
+    if (wholeCount < index) return
+    wholeCount = index
+    strips = null
+  }
+
+  return {
+    cube: () => cubes[wholeCount - 1],
+    isSharp: () => wholeCount === sizes.length,
+
     refine() {
+      cubes[wholeCount] ??= new WebGLCubeRenderTarget(sizes[wholeCount], MIPMAPPED)
+      strips ??= fillCube(renderer, pass, cubes[wholeCount])
+      if (wholeCount === 0) Array.from(strips)
+      else waitForGpu(renderer.getContext())
       if (!strips.next().done) return
-      surface.cube = sharp
-      surface.isSharp = true
+      wholeCount++
+      strips = null
     },
+
+    /** Frees all that is finer than the draft. `refine` bakes it again. */
+    coarsen: () => dropCubesFrom(sizes.indexOf(DRAFT_SIZE) + 1),
+
     dispose() {
-      for (const resource of [pass, preview, sharp]) resource.dispose()
+      dropCubesFrom(0)
+      pass.dispose()
     },
   }
-  return surface
 }
 
 /** Bakes the rings' colour and opacity, from the inner edge to the outer, into one row. */

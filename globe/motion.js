@@ -10,6 +10,7 @@ const FASTEST_COAST = 9
 const COAST_RATE = 2.2
 const PITCH_COAST_RATE = 5
 const EASING_RATE = 9
+const UNNOTICED = 0.004
 const FULL_TURN = 2 * Math.PI
 
 /**
@@ -49,11 +50,17 @@ export function createMotion(restingPitch) {
   }
 
   /** The zoom at which the globe will come to rest. */
-  const targetZoom = () => Math.round((pose.zoom + remaining.zoom) * 1e6) / 1e6
+  const settledZoom = () => Math.round((pose.zoom + remaining.zoom) * 1e6) / 1e6
 
   return {
     pose,
-    targetZoom,
+    settledZoom,
+
+    /** Whether nothing moves but the slow spin: no finger, no coasting and no eased move. */
+    isIdle: () =>
+      !isHeld &&
+      Math.abs(speed.yaw) + Math.abs(speed.pitch) < 2 * IDLE_SPEED &&
+      Math.abs(remaining.yaw) + Math.abs(remaining.pitch) + Math.abs(remaining.zoom) < UNNOTICED,
 
     /** Sets the one function that is told when the pose needs drawing again. */
     onChange(next) {
@@ -99,7 +106,7 @@ export function createMotion(restingPitch) {
     },
 
     /** Eases back to the first view, by the shorter way round. */
-    reset() {
+    recentre() {
       speed.yaw = speed.pitch = 0
       remaining.yaw = Math.round(pose.yaw / FULL_TURN) * FULL_TURN - pose.yaw
       remaining.pitch = restingPitch - pose.pitch

@@ -47,6 +47,9 @@ export function createPass(renderer, { vertex = WHOLE_TARGET, fragment, traits, 
   const scene = new Scene().add(mesh)
   const camera = new Camera()
   scene.matrixWorldAutoUpdate = camera.matrixWorldAutoUpdate = false
+  // Linking asks the driver questions, which would later wait behind whatever was being baked.
+  renderer.compile(scene, camera)
+  renderer.properties.get(material).currentProgram.getUniforms()
 
   return {
     uniforms: material.uniforms,

@@ -1,12 +1,19 @@
 /** A longer gap between frames is a stall, across which the globe should not jump. */
 const LONGEST_STEP_SECONDS = 0.1
 
+/** The idle spin is slow enough for 30 frames a second, whatever the screen can do. */
+const IDLE_FRAME_MS = 1000 / 30
+
+/** A refresh may come this much early and still count. The next is not brought forward for it. */
+const JITTER_MS = 3
+
 /** expo-gl says so itself on phones. In a browser, only WebGL2 has this method. */
 const hasWebGL2 = (gl) => gl.supportsWebGL2 ?? typeof gl.texStorage2D === 'function'
 
 /**
- * The one render loop of a view, which outlives the view's contexts. `onStatus` hears 'baking',
- * 'sharp', or 'unavailable' when there is nothing to draw with.
+ * The one render loop of a view, which outlives the view's contexts. `onStatus` hears 'blank'
+ * until a context has a frame, then 'baking' and 'sharp', or 'unavailable' when there is nothing
+ * to draw with.
  *
  * The scene is built inside a running frame, because on iOS a GL call that returns a value blocks
  * until the app is in front.
@@ -14,10 +21,11 @@ const hasWebGL2 = (gl) => gl.supportsWebGL2 ?? typeof gl.texStorage2D === 'funct
 export function createPlayer({ motion, createScene, onStatus }) {
   let gl = null
   let scene = null
-  let status = 'baking'
+  let status = 'blank'
   let isRunning = false
   let request = null
   let lastTime = null
+  let idleFrameDue = 0
 
   function report(next) {
     if (next === status) return
@@ -25,8 +33,15 @@ export function createPlayer({ motion, createScene, onStatus }) {
     onStatus(status)
   }
 
-  function drawFrame(time) {
+  function onRefresh(time) {
     request = null
+    const isIdling = lastTime !== null && status === 'sharp' && motion.isIdle()
+    if (isIdling && time < idleFrameDue - JITTER_MS) return wake()
+    idleFrameDue = (isIdling ? Math.max(idleFrameDue, time - JITTER_MS) : time) + IDLE_FRAME_MS
+    drawFrame(time)
+  }
+
+  function drawFrame(time) {
     const seconds = Math.min((time - (lastTime ?? time)) / 1000, LONGEST_STEP_SECONDS)
     const isMoving = motion.advance(seconds)
     try {
@@ -44,7 +59,7 @@ export function createPlayer({ motion, createScene, onStatus }) {
   }
 
   function wake() {
-    if (isRunning && gl !== null && request === null) request = requestAnimationFrame(drawFrame)
+    if (isRunning && gl !== null && request === null) request = requestAnimationFrame(onRefresh)
   }
 
   function sleep() {
@@ -68,12 +83,15 @@ export function createPlayer({ motion, createScene, onStatus }) {
     release,
     loseContext,
 
+    /** Gives back most of the scene's memory, until it next runs. */
+    coarsen: () => scene?.coarsen(motion.pose),
+
     /** Takes a view's first context, or one that replaces it. */
     takeContext(context) {
       if (!hasWebGL2(context)) return loseContext()
       release()
       gl = context
-      report('baking')
+      report('blank')
       wake()
     },
 

@@ -1,41 +1,29 @@
-import Renderer from 'expo-three/build/Renderer.js'
 import { Euler, Matrix3, Matrix4, Vector2 } from 'three'
 
-import { bakeRings, bakeSurface } from './bake.js'
+import { bakeRings, createSurface } from './bake.js'
 import { frameGlobe, GLOW_REACH } from './framing.js'
 import { MAX_ZOOM } from './motion.js'
 import { createPass } from './pass.js'
+import { createRenderer } from './renderer.js'
 import { FRAME_VERTEX_SHADER, frameShader } from './shaders/frame.js'
 
 /** The share of the view's half height over which a zoomed globe fades, in place of being cut. */
 const EDGE_FADE = 0.06
 const EDGE_FADE_PER_ZOOM = 0.3
 
-function createRenderer(gl) {
-  const renderer = new Renderer({ gl })
-  renderer.sortObjects = false
-  renderer.setClearAlpha(0)
-  renderer.debug.onShaderError = (_, program, vertex, fragment) => {
-    const logs = [vertex, fragment].map((shader) => gl.getShaderInfoLog(shader))
-    throw new Error([gl.getProgramInfoLog(program), ...logs].join('\n'))
-  }
-  return renderer
-}
-
 /** Draws a planet into a context, in one call a frame. The benchmark passes its own shader. */
 export function createScene(gl, look, fragment = frameShader(look)) {
   const { drawingBufferWidth: width, drawingBufferHeight: height } = gl
   const { radius } = frameGlobe(look, width, height)
   const renderer = createRenderer(gl)
-  const surface = bakeSurface(renderer, look, radius * MAX_ZOOM)
-  const rings = look.hasRings ? bakeRings(renderer, look) : null
+  const surface = createSurface(renderer, look, radius * MAX_ZOOM)
   const pass = createPass(renderer, {
     vertex: FRAME_VERTEX_SHADER,
     fragment,
     traits: look.traits,
     inputs: {
       reach: look.hasRings ? look.traits.ringOuter : GLOW_REACH,
-      ringProfile: rings?.texture ?? null,
+      ringProfile: null,
       surfaceCube: null,
       texelAngle: 0,
       halfView: new Vector2(),
@@ -46,9 +34,10 @@ export function createScene(gl, look, fragment = frameShader(look)) {
     },
   })
   const { uniforms } = pass
+  const rings = look.hasRings ? bakeRings(renderer, look) : null
+  uniforms.ringProfile.value = rings?.texture ?? null
   const angles = new Euler(0, 0, 0, 'XZY')
   const rotation = new Matrix4()
-  let hasDrawn = false
 
   function place({ yaw, pitch, zoom, cloudDrift }) {
     const pixelSize = 1 / (radius * zoom)
@@ -60,17 +49,27 @@ export function createScene(gl, look, fragment = frameShader(look)) {
     uniforms.edgeFade.value = EDGE_FADE + EDGE_FADE_PER_ZOOM * Math.max(0, zoom - 1)
   }
 
+  function show(pose) {
+    const cube = surface.cube()
+    uniforms.surfaceCube.value = cube.texture
+    uniforms.texelAngle.value = Math.PI / 2 / cube.width
+    place(pose)
+    pass.draw()
+    gl.endFrameEXP()
+  }
+
   return {
-    isSharp: () => surface.isSharp,
+    isSharp: surface.isSharp,
 
     draw(pose) {
-      if (hasDrawn && !surface.isSharp) surface.refine()
-      uniforms.surfaceCube.value = surface.cube.texture
-      uniforms.texelAngle.value = Math.PI / 2 / surface.cube.width
-      place(pose)
-      pass.draw()
-      gl.endFrameEXP()
-      hasDrawn = true
+      if (!surface.isSharp()) surface.refine()
+      show(pose)
+    },
+
+    /** Frees the sharp map until the next `draw`. A phone deletes nothing until a frame ends. */
+    coarsen(pose) {
+      surface.coarsen()
+      show(pose)
     },
 
     dispose() {

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { GlobeCaption } from '../components/globe/GlobeCaption.js'
@@ -14,18 +14,19 @@ export function GlobeScreen({ navigation, route }) {
   const { planet, visual } = route.params
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
+  const screen = useWindowDimensions()
   const globe = useGlobe(planet, visual)
   const { motion } = globe
   const [zoom, setZoom] = useState(1)
-  const noteZoom = useCallback(() => setZoom(motion.targetZoom()), [motion])
+  const noteZoom = useCallback(() => setZoom(motion.settledZoom()), [motion])
 
   function zoomTo(next) {
     motion.easeZoomTo(next)
     noteZoom()
   }
 
-  function resetView() {
-    motion.reset()
+  function recentre() {
+    motion.recentre()
     noteZoom()
   }
 
@@ -39,10 +40,10 @@ export function GlobeScreen({ navigation, route }) {
           <IconButton icon='close' label={t('globe:close')} onPress={() => navigation.goBack()} />
         </View>
       </View>
-      <GlobeView globe={globe} onPinchEnd={noteZoom} />
+      <GlobeView globe={globe} expectedSize={screen} onPinchEnd={noteZoom} />
       <View className='gap-3 px-4 pb-4'>
         <GlobeCaption {...globe.caption} />
-        <GlobeControls zoom={zoom} onZoom={zoomTo} onReset={resetView} />
+        <GlobeControls zoom={zoom} onZoom={zoomTo} onRecentre={recentre} />
       </View>
     </View>
   )

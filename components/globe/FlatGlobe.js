@@ -3,11 +3,11 @@ import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg'
 
 import { lighten, toCss, vary } from '../../globe/color.js'
 
-/** A shaded disc in the planet's colours, for a device that cannot draw the globe. */
-export function FlatGlobe({ color, radius }) {
+/** A shaded disc in the planet's colours, until the globe is drawn or where it cannot be. */
+export function FlatGlobe({ look: { baseColor: color }, radius }) {
   const gradientId = `disc-${color.map((part) => Math.round(part * 255)).join('-')}`
   return (
-    <Svg testID='flat-globe' width='100%' height='100%' style={StyleSheet.absoluteFill}>
+    <Svg width='100%' height='100%' style={StyleSheet.absoluteFill}>
       <Defs>
         <RadialGradient id={gradientId} cx='0.28' cy='0.34' fx='0.28' fy='0.34' r='0.8'>
           <Stop offset='0' stopColor={toCss(lighten(color, 0.25))} />

@@ -1,10 +1,10 @@
 import { GLView } from 'expo-gl'
 import { useEffect, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { createPlayer } from '../../globe/player.js'
 import { ErrorBoundary } from '../ErrorBoundary.js'
-import { FlatGlobe } from './FlatGlobe.js'
+import { useIsCovered, useIsInFront } from '../useIsInFront.js'
 
 /** The shader smooths its own edges, and one rectangle needs no depth. */
 const WEB_CONTEXT = { antialias: false, depth: false }
@@ -13,15 +13,11 @@ const WEB_CONTEXT = { antialias: false, depth: false }
 const loadScene = () => require('../../globe/scene.js')
 
 /** One look at one size: a phone's drawing buffer cannot be resized, so give it a new key. */
-export function GlobeCanvas({ globe, radius, isRunning }) {
-  const { look, motion, description } = globe
-  const [status, setStatus] = useState('baking')
+export function GlobeCanvas({ look, motion, isActive, onStatus }) {
+  const isCovered = useIsCovered()
+  const isRunning = useIsInFront() && isActive
   const [player] = useState(() =>
-    createPlayer({
-      motion,
-      createScene: (gl) => loadScene().createScene(gl, look),
-      onStatus: setStatus,
-    })
+    createPlayer({ motion, createScene: (gl) => loadScene().createScene(gl, look), onStatus })
   )
 
   useEffect(() => {
@@ -29,31 +25,27 @@ export function GlobeCanvas({ globe, radius, isRunning }) {
     return () => {
       motion.onChange(null)
       player.release()
+      onStatus('blank')
     }
-  }, [motion, player])
+  }, [motion, player, onStatus])
 
   useEffect(() => player.setRunning(isRunning), [player, isRunning])
 
+  // iOS keeps a covered view's context, and two sharp globes are more than a phone should hold.
+  useEffect(() => {
+    if (isCovered) player.coarsen()
+  }, [player, isCovered])
+
   return (
-    <View
-      accessible
-      role='img'
-      aria-label={description}
-      aria-busy={status === 'baking'}
-      testID='globe'
-      style={StyleSheet.absoluteFill}
-    >
-      {/* GLView throws in a browser with no WebGL at all. */}
-      <ErrorBoundary fallback={null} onError={player.loseContext}>
-        <GLView
-          style={[StyleSheet.absoluteFill, status === 'unavailable' && { opacity: 0 }]}
-          msaaSamples={0}
-          webglContextAttributes={WEB_CONTEXT}
-          onContextCreate={player.takeContext}
-          onContextLost={player.loseContext}
-        />
-      </ErrorBoundary>
-      {status === 'unavailable' && <FlatGlobe color={look.baseColor} radius={radius} />}
-    </View>
+    // GLView throws in a browser with no WebGL at all.
+    <ErrorBoundary fallback={null} onError={player.loseContext}>
+      <GLView
+        style={StyleSheet.absoluteFill}
+        msaaSamples={0}
+        webglContextAttributes={WEB_CONTEXT}
+        onContextCreate={player.takeContext}
+        onContextLost={player.loseContext}
+      />
+    </ErrorBoundary>
   )
 }

@@ -7,23 +7,23 @@ import { IconButton } from '../IconButton.js'
 
 const ZOOM_STEP = 1.26
 
-export function GlobeControls({ zoom, onZoom, onReset }) {
+export function GlobeControls({ zoom, onZoom, onRecentre }) {
   const { t } = useTranslation()
   return (
     <View className='flex-row items-center justify-between gap-4'>
       <View className='shrink'>
-        <Button icon='refresh' label={t('globe:reset')} onPress={onReset} />
+        <Button icon='locate-outline' label={t('globe:recentre')} onPress={onRecentre} />
       </View>
       <View className='flex-row gap-1 rounded-lg bg-raised/70 px-1'>
         <IconButton
           icon='remove'
-          label={t('globe:zoomOut')}
+          label={t('globe:farther')}
           disabled={zoom <= MIN_ZOOM}
           onPress={() => onZoom(zoom / ZOOM_STEP)}
         />
         <IconButton
           icon='add'
-          label={t('globe:zoomIn')}
+          label={t('globe:nearer')}
           disabled={zoom >= MAX_ZOOM}
           onPress={() => onZoom(zoom * ZOOM_STEP)}
         />

@@ -14,11 +14,17 @@ export function PlanetGlobe({ planet, visual, isActive, onExpand }) {
   const { t } = useTranslation()
   const screen = useWindowDimensions()
   const globe = useGlobe(planet, visual)
+  const height = Math.min(TALLEST, Math.round(screen.height * SHARE_OF_SCREEN))
 
   return (
     <View>
-      <View style={{ height: Math.min(TALLEST, Math.round(screen.height * SHARE_OF_SCREEN)) }}>
-        <GlobeView globe={globe} isActive={isActive} isInScrollView />
+      <View style={{ height }}>
+        <GlobeView
+          globe={globe}
+          expectedSize={{ width: screen.width, height }}
+          isActive={isActive}
+          isInScrollView
+        />
       </View>
       <View className='flex-row items-center gap-3 px-4'>
         <View className='flex-1'>

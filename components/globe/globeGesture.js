@@ -1,7 +1,13 @@
 import { Gesture } from 'react-native-gesture-handler'
 
-/** How far, in points, a finger moves before it is clear whether it turns or scrolls. */
-const SLOP = 8
+/** Points sideways that make a turn. Android's scroll view takes a finger after 8 up or down. */
+const TURN_SLOP = 6
+
+/**
+ * Points up or down that rule a turn out. Phones test this first, and a flick's first move is
+ * long, so a limit as tight as the other would refuse a flick that is only a little aslant.
+ */
+const SCROLL_SLOP = 20
 
 function createDrag(motion, radius, isInScrollView) {
   const toAngle = (distance) => distance / (radius * motion.pose.zoom)
@@ -16,7 +22,7 @@ function createDrag(motion, radius, isInScrollView) {
       else motion.release(0, 0)
     })
   return isInScrollView
-    ? drag.activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP])
+    ? drag.activeOffsetX([-TURN_SLOP, TURN_SLOP]).failOffsetY([-SCROLL_SLOP, SCROLL_SLOP])
     : drag.minDistance(1)
 }
 
@@ -33,6 +39,14 @@ function createPinch(motion, onPinchEnd) {
     .onEnd(() => onPinchEnd?.())
 }
 
+/** Keeps two fingers from the scroll view, which on Android takes them before a pinch can start. */
+const createTwoFingerClaim = () =>
+  Gesture.Pan().withTestId('globe-two-fingers').runOnJS(true).minPointers(2).minDistance(0)
+
 /** One finger turns the globe, whose radius is in points, and two zoom it. */
 export const createGlobeGesture = ({ motion, radius, isInScrollView, onPinchEnd }) =>
-  Gesture.Simultaneous(createDrag(motion, radius, isInScrollView), createPinch(motion, onPinchEnd))
+  Gesture.Simultaneous(
+    createDrag(motion, radius, isInScrollView),
+    createPinch(motion, onPinchEnd),
+    createTwoFingerClaim()
+  )

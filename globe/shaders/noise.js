@@ -6,16 +6,17 @@ const uvec3 AXIS_KEYS = uvec3(0x8f1bbcddu, 0x5a827999u, 0x6ed9eba1u);
 // A rotation between octaves, so that their grids never line up.
 const mat3 OCTAVE_TURN = mat3(1.0, -4.0, 8.0, 8.0, 4.0, 1.0, -4.0, 7.0, 4.0) / 9.0;
 
-uvec4 scramble(uvec4 bits) {
+uint hashCell(vec3 cell) {
+  uvec3 keys = uvec3(ivec3(cell)) * AXIS_KEYS;
+  uint bits = keys.x ^ keys.y ^ keys.z;
   bits = (bits ^ (bits >> 15u)) * 0x9e3779b1u;
   return bits ^ (bits >> 14u);
 }
 
 // Four numbers from 0 to 1 that belong to a cell of the grid.
 vec4 cellRandom(vec3 cell) {
-  uvec3 keys = uvec3(ivec3(cell) + 4096) * AXIS_KEYS;
-  uint bits = scramble(uvec4(keys.x ^ keys.y ^ keys.z)).x;
-  return vec4((uvec4(bits) >> uvec4(0u, 8u, 16u, 24u)) & 255u) / 255.0;
+  uint bits = hashCell(cell + 4096.0);
+  return vec4(ivec4(uvec4(bits, bits >> 8u, bits >> 16u, bits >> 24u) & 255u)) / 255.0;
 }
 
 // Four numbers from 0 to 1 that belong to this planet's nth feature of some kind.
@@ -36,41 +37,25 @@ float bell(float x) {
   return exp(-x * x);
 }
 
-// Simplex noise: the slope in xyz, and in w a value from about -1 to 1.
-// Each lane of a vec4 is one corner of the tetrahedron round the point.
+// Simplex noise: the slope in xyz, and in w a value from about -1 to 1. Compilers copy a function
+// into each caller, so the corners of the tetrahedron round the point are a loop, to keep it short.
 vec4 slopedNoise(vec3 p) {
-  const vec4 UNSKEW = vec4(0.0, 1.0, 2.0, 3.0) / 6.0;
   p += noiseOrigin;
   vec3 cell = floor(p + (p.x + p.y + p.z) / 3.0);
   vec3 inside = p - cell + (cell.x + cell.y + cell.z) / 6.0;
   vec3 beatsNext = step(inside.yzx, inside);
-  vec3 isLargest = beatsNext * (1.0 - beatsNext.zxy);
-  vec3 isSmallest = (1.0 - beatsNext) * beatsNext.zxy;
-  vec4 cornerX = vec4(0.0, isLargest.x, 1.0 - isSmallest.x, 1.0);
-  vec4 cornerY = vec4(0.0, isLargest.y, 1.0 - isSmallest.y, 1.0);
-  vec4 cornerZ = vec4(0.0, isLargest.z, 1.0 - isSmallest.z, 1.0);
-
-  cell += 8192.0;
-  uvec4 bits = scramble(
-    uvec4(cell.x + cornerX) * AXIS_KEYS.x ^
-    uvec4(cell.y + cornerY) * AXIS_KEYS.y ^
-    uvec4(cell.z + cornerZ) * AXIS_KEYS.z);
-  vec4 tiltX = vec4(ivec4(bits & 1023u)) / 511.5 - 1.0;
-  vec4 tiltY = vec4(ivec4((bits >> 10u) & 1023u)) / 511.5 - 1.0;
-  vec4 tiltZ = vec4(ivec4(bits >> 22u)) / 511.5 - 1.0;
-
-  vec4 x = inside.x - cornerX + UNSKEW;
-  vec4 y = inside.y - cornerY + UNSKEW;
-  vec4 z = inside.z - cornerZ + UNSKEW;
-  vec4 nearness = max(0.5 - x * x - y * y - z * z, 0.0);
-  vec4 weight = nearness * nearness * nearness;
-  vec4 ramp = tiltX * x + tiltY * y + tiltZ * z;
-  vec4 falloff = -6.0 * nearness * nearness * ramp;
-  return 42.0 * vec4(
-    dot(weight, tiltX) + dot(falloff, x),
-    dot(weight, tiltY) + dot(falloff, y),
-    dot(weight, tiltZ) + dot(falloff, z),
-    dot(weight, ramp));
+  vec3 rank = 1.0 + beatsNext.zxy - beatsNext;
+  vec4 sum = vec4(0.0);
+  for (float i = 0.0; i < 4.0; i++) {
+    vec3 corner = step(rank + 0.5, vec3(i));
+    uint bits = hashCell(cell + corner + 8192.0);
+    vec3 tilt = vec3(ivec3(uvec3(bits, bits >> 10u, bits >> 22u) & 1023u)) / 511.5 - 1.0;
+    vec3 offset = inside - corner + i / 6.0;
+    float nearness = max(0.5 - dot(offset, offset), 0.0);
+    float ramp = dot(tilt, offset);
+    sum += nearness * nearness * vec4(nearness * tilt - 6.0 * ramp * offset, nearness * ramp);
+  }
+  return 42.0 * sum;
 }
 
 float noise(vec3 p) {

@@ -25,7 +25,7 @@ export default {
   description_ringed: 'Illustration of {{name}} as {{look}}, circled by rings.',
   expand: 'Show the globe full screen',
   close: 'Close',
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
-  reset: 'Reset view',
+  nearer: 'Zoom in',
+  farther: 'Zoom out',
+  recentre: 'Recentre',
 }

@@ -56,11 +56,11 @@ test('a lost context brings the disc, and a restored one a single loop', async (
 
   for (let loss = 0; loss < 2; loss++) {
     await control.evaluate((context) => context.loseContext())
-    await expect(disc).toBeVisible()
+    await expect(disc).toHaveCSS('opacity', '1')
     expect((await globe.during(FRAMES)).draws).toBe(0)
 
     await control.evaluate((context) => context.restoreContext())
-    await expect(disc).toBeHidden()
+    await expect(disc).toHaveCSS('opacity', '0')
     await globe.untilSharp()
     expect(await globe.during(FRAMES)).toEqual(ONE_DRAW_A_FRAME)
   }

@@ -72,13 +72,13 @@ test.describe('with reduced motion', () => {
     // The scroll's last event comes after the page is hidden, and must not stop its globe.
     await page.getByTestId('planet-page').evaluate((view) => (view.scrollTop = 10))
     await app.button('Show the globe full screen').dispatchEvent('click')
-    await expect(app.button('Reset view')).toBeVisible()
+    await expect(app.button('Recentre')).toBeVisible()
     await globe.untilSharp()
     const first = await globe.picture()
     await expectSurfaceToFollow({ globe, touch }, 0, DRAG)
     await expectSurfaceToFollow({ globe, touch }, -DRAG, -DRAG)
 
-    await app.button('Reset view').tap()
+    await app.button('Recentre').tap()
     expect(findShift(first, await globe.picture(), { x: 0, y: 0 })).toMatchObject({ dx: 0, dy: 0 })
 
     await app.button('Close').tap()

@@ -60,7 +60,7 @@ test('with reduced motion, moves only with the finger and jumps to a new zoom', 
   expect(motion.pose).toEqual({ yaw: 0.5, pitch: RESTING_PITCH + 0.1, zoom: 1.5, cloudDrift: 0 })
 })
 
-test('eases to a zoom, and resets by the shorter way round', () => {
+test('eases to a zoom, and recentres by the shorter way round', () => {
   const motion = createMotion(RESTING_PITCH)
   motion.turnBy(4 * Math.PI - 1, 0.5)
   motion.easeZoomTo(2)
@@ -68,7 +68,7 @@ test('eases to a zoom, and resets by the shorter way round', () => {
   expect(motion.pose.zoom).toBeGreaterThan(1.2)
   expect(motion.pose.zoom).toBeLessThan(1.9)
 
-  motion.reset()
+  motion.recentre()
   expect(run(motion, 1)).toBeCloseTo(1, 0)
   expect(motion.pose.zoom).toBeCloseTo(1, 3)
   expect(motion.pose.pitch).toBeCloseTo(RESTING_PITCH, 3)
@@ -79,7 +79,7 @@ test('keeps zoom and pitch within their limits, whatever is done in whatever ord
     fc.tuple(fc.constantFrom('turnBy', 'release'), number(-99, 99), number(-99, 99)),
     fc.tuple(fc.constantFrom('pinchTo', 'easeZoomTo'), number(0, 50)),
     fc.tuple(fc.constant('advance'), number(0, 0.1)),
-    fc.tuple(fc.constantFrom('hold', 'reset', 'setReduced'), fc.boolean())
+    fc.tuple(fc.constantFrom('hold', 'recentre', 'setReduced'), fc.boolean())
   )
   holds(
     fc.property(fc.array(action, { maxLength: 30, size: 'max' }), (actions) => {
@@ -87,7 +87,7 @@ test('keeps zoom and pitch within their limits, whatever is done in whatever ord
       motion.limitPitch(0.9)
       return actions.every(([name, ...args]) => {
         motion[name](...args)
-        const zooms = [motion.pose.zoom, motion.targetZoom()]
+        const zooms = [motion.pose.zoom, motion.settledZoom()]
         const isInRange = (zoom) => zoom >= MIN_ZOOM && zoom <= MAX_ZOOM
         return zooms.every(isInRange) && Math.abs(motion.pose.pitch) <= 0.9
       })

@@ -27,6 +27,15 @@ describe('the stand-in for a phone', () => {
     ['TEXTURE_BINDING_2D', () => gl.getParameter(gl.TEXTURE_BINDING_2D)],
   ])('refuses %s', (name, use) => expect(use).toThrow(new RegExp(`lacks .*${name}`)))
 
+  test('is a WebGL 1 context too, as in an older Expo Go', () =>
+    expect(gl instanceof WebGLRenderingContext).toBe(true))
+
+  test('blocks on a question, and not on the end of a frame', () => {
+    const phone = createPhoneContext()
+    for (const name of ['endFrameEXP', 'finish', 'getError', 'flush']) phone.gl[name]()
+    expect(phone.blockingCalls().map(({ name }) => name)).toEqual(['getError'])
+  })
+
   test('has no DOM round it', () => expect(DOM.filter((name) => name in global)).toEqual([]))
 })
 
@@ -81,7 +90,28 @@ test('shows a first frame before the sharp bake, which then takes one strip a fr
     expect(width * height).toBeLessThanOrEqual(2 ** 17)
     texels += width * height
   }
-  expect(texels).toBe(6 * 1024 ** 2)
+  expect(texels).toBe(6 * (256 ** 2 + 1024 ** 2))
+})
+
+test('never has more than one strip in flight, however slow the GPU', () => {
+  const { phone } = bakedScene(lookOf('lava'))
+  expect(phone.account().mostTexelsInFlight).toBe(2 ** 17)
+})
+
+test('can be coarsened at any moment of its bake without waiting, and then sharpens again', () => {
+  for (const frames of [1, 3, 7, 20, 60]) {
+    const phone = createPhoneContext()
+    const scene = createScene(phone.gl, lookOf('ice'))
+    const { pose } = createMotion(0)
+    for (let i = 0; i < frames; i++) scene.draw(pose)
+    const waits = phone.blockingCalls().length
+    scene.coarsen(pose)
+    expect(phone.blockingCalls()).toHaveLength(waits)
+    expect(phone.account().textureBytes).toBeLessThan(2.5e6)
+
+    while (!scene.isSharp()) scene.draw(pose)
+    expect(phone.uniform('texelAngle')[0]).toBeCloseTo(Math.PI / 2 / 1024, 6)
+  }
 })
 
 test('says why when the driver refuses a shader', () => {

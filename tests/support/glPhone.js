@@ -4,6 +4,10 @@ import { join } from 'node:path'
 // React Native defines this, and three's renderer uses it when it is disposed of.
 global.self ??= global
 
+// Before expo-gl 57.0.3, which an Expo Go may still hold, the second extends the first.
+global.WebGLRenderingContext = class {}
+global.WebGL2RenderingContext = class extends WebGLRenderingContext {}
+
 const SOURCES = 'node_modules/expo-gl/common'
 const read = (file) => readFileSync(join(SOURCES, file), 'utf8')
 const captures = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1])
@@ -17,6 +21,10 @@ const UNIMPLEMENTED = captures(NATIVE_CODE, /^UNIMPL_NATIVE_METHOD\((\w+)/gm)
 const METHODS = captures(read('EXWebGLMethods.def'), /^NATIVE_(?:WEBGL2_)?METHOD\((\w+)/gm).filter(
   (name) => !UNIMPLEMENTED.includes(name)
 )
+/** All others are only queued for the GL thread. These wait until it has done its whole queue. */
+const BLOCKING = NATIVE_CODE.split(/^NATIVE_METHOD\(/m)
+  .filter((body) => /^[^]*?^}/m.exec(body)?.[0].includes('addBlockingToNextBatch'))
+  .map((body) => body.match(/^\w*/)[0])
 const casesIn = (pattern) => captures(NATIVE_CODE.match(pattern)[0], /case GL_(\w+)/g)
 const STORAGE_OPTIONS = casesIn(/NATIVE_METHOD\(pixelStorei\)[^]*?default:/)
 const UNREADABLE_PARAMETERS = casesIn(/\/\/ Unimplemented\.\.\.[^]*?throw/)
@@ -82,10 +90,38 @@ const answers = ({ canLink }) => ({
 })
 
 /**
+ * What the GPU has been given, on a phone whose GPU finishes nothing until JavaScript waits for it.
+ * Calls leave for the GL thread only when a frame ends or a call blocks.
+ */
+function accountFor(calls) {
+  const bytes = new Map()
+  const account = { mostTexelsInFlight: 0, textureBytes: 0 }
+  let [texture, isBaking, area, inFlight, finished] = [null, false, 0, 0, 0]
+  for (const { name, args } of calls) {
+    if (name === 'bindTexture') texture = args[1]
+    if (name === 'texImage2D') {
+      const withMipmaps = (4 * args[3] * args[4] * 4) / 3
+      bytes.set(texture, (bytes.get(texture) ?? 0) + withMipmaps)
+    }
+    if (name === 'deleteTexture') bytes.delete(args[0])
+    if (name === 'bindFramebuffer') isBaking = args[1] !== null
+    if (name === 'scissor') area = args[2] * args[3]
+    if (name === 'drawArrays' && isBaking) inFlight += area
+    if (name === 'finish') finished = inFlight
+    if (BLOCKING.includes(name)) [inFlight, finished] = [inFlight - finished, 0]
+    if (BLOCKING.includes(name) || name === 'endFrameEXP') {
+      account.textureBytes = [...bytes.values()].reduce((sum, size) => sum + size, 0)
+    }
+    account.mostTexelsInFlight = Math.max(account.mostTexelsInFlight, inFlight)
+  }
+  return account
+}
+
+/**
  * A stand-in for the context that expo-gl makes on a phone: `gl` throws on whatever that one
  * lacks, `canvas` included. `calls` lists what was asked of it.
  */
-export function createPhoneContext({ supportsWebGL2 = true, canLink = true } = {}) {
+export function createPhoneContext({ supportsWebGL2 = true, canLink = true, height = 963 } = {}) {
   const calls = []
   const answer = answers({ canLink })
   let isDestroyed = false
@@ -101,7 +137,7 @@ export function createPhoneContext({ supportsWebGL2 = true, canLink = true } = {
     ...CONSTANTS,
     ...Object.fromEntries(METHODS.map((name) => [name, method(name)])),
     drawingBufferWidth: 1170,
-    drawingBufferHeight: 963,
+    drawingBufferHeight: height,
     supportsWebGL2,
   }
   const callsTo = (pattern) => calls.filter(({ name }) => pattern.test(name))
@@ -109,9 +145,12 @@ export function createPhoneContext({ supportsWebGL2 = true, canLink = true } = {
   return {
     gl: new Proxy(members, {
       get: (_, name) => (name in members ? members[name] : refuse(String(name))),
+      getPrototypeOf: () => WebGL2RenderingContext.prototype,
     }),
     calls,
     callsTo,
+    blockingCalls: () => calls.filter(({ name }) => BLOCKING.includes(name)),
+    account: () => accountFor(calls),
     frames: () => callsTo(/^endFrameEXP$/).length,
     /** The last value that a uniform was given. */
     uniform: (name) =>
