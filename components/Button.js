@@ -1,7 +1,6 @@
-import { Pressable } from 'react-native'
-
 import { colors } from '../utils/theme.js'
 import { Icon } from './Icon.js'
+import { Tappable } from './Tappable.js'
 import { Body } from './Typography.js'
 
 const VARIANTS = {
@@ -13,7 +12,7 @@ const VARIANTS = {
 export function Button({ label, icon, onPress, variant = 'plain', disabled = false }) {
   const { ground, color } = VARIANTS[variant]
   return (
-    <Pressable
+    <Tappable
       role='button'
       aria-label={label}
       disabled={disabled}
@@ -24,6 +23,6 @@ export function Button({ label, icon, onPress, variant = 'plain', disabled = fal
       <Body className='shrink text-center font-semibold' style={{ color }}>
         {label}
       </Body>
-    </Pressable>
+    </Tappable>
   )
 }

@@ -1,10 +1,9 @@
-import { Pressable } from 'react-native'
-
 import { Icon } from './Icon.js'
+import { Tappable } from './Tappable.js'
 
 export function IconButton({ icon, label, color, onPress, disabled = false }) {
   return (
-    <Pressable
+    <Tappable
       role='button'
       aria-label={label}
       disabled={disabled}
@@ -12,6 +11,6 @@ export function IconButton({ icon, label, color, onPress, disabled = false }) {
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} size={24} color={color} />
-    </Pressable>
+    </Tappable>
   )
 }

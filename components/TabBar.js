@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
 import { colors } from '../utils/theme.js'
 import { Icon } from './Icon.js'
+import { Tappable } from './Tappable.js'
 import { Caption } from './Typography.js'
 
 const ICONS = { Explore: 'planet', Saved: 'star', About: 'information-circle' }
@@ -11,7 +12,7 @@ function Tab({ name, isActive, onPress }) {
   const { t } = useTranslation()
   const color = isActive ? colors.white : colors.caption
   return (
-    <Pressable
+    <Tappable
       role='tab'
       aria-label={t(`tabs.${name}`)}
       aria-selected={isActive}
@@ -23,7 +24,7 @@ function Tab({ name, isActive, onPress }) {
       <Caption className='text-xs' style={{ color }}>
         {t(`tabs.${name}`)}
       </Caption>
-    </Pressable>
+    </Tappable>
   )
 }
 

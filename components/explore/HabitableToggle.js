@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
 import { toggleHabitableOnly, useFilters } from '../../state/filters.js'
+import { Tappable } from '../Tappable.js'
 import { Body } from '../Typography.js'
 
 /** The whole line is the switch, so that it is easy to hit. */
@@ -9,7 +10,7 @@ export function HabitableToggle() {
   const { t } = useTranslation()
   const isOn = useFilters((state) => state.habitableOnly)
   return (
-    <Pressable
+    <Tappable
       role='switch'
       aria-label={t('explore.habitableOnly')}
       aria-checked={isOn}
@@ -22,6 +23,6 @@ export function HabitableToggle() {
       >
         <View className='h-6 w-6 rounded-full bg-white' />
       </View>
-    </Pressable>
+    </Tappable>
   )
 }

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { toggleMethod, useFilters } from '../../state/filters.js'
 import { useMethods } from '../../state/usePlanets.js'
 import { colors } from '../../utils/theme.js'
 import { Icon } from '../Icon.js'
+import { Tappable } from '../Tappable.js'
 import { Body } from '../Typography.js'
 
 function Chip({ method }) {
   const isChosen = useFilters((state) => state.methods.includes(method))
   return (
-    <Pressable
+    <Tappable
       role='checkbox'
       aria-label={method}
       aria-checked={isChosen}
@@ -25,7 +26,7 @@ function Chip({ method }) {
           {method}
         </Body>
       </View>
-    </Pressable>
+    </Tappable>
   )
 }
 

@@ -1,10 +1,11 @@
 import { memo } from 'react'
-import { Pressable, Text, View } from 'react-native'
+import { Text, View } from 'react-native'
 
 import { summaryAt } from '../../catalogue/list.js'
 import { formatLightYears } from '../../utils/format.js'
 import { PlanetDot } from '../PlanetDot.js'
 import { ScoreBadge } from '../ScoreBadge.js'
+import { Tappable } from '../Tappable.js'
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator)
 
@@ -31,7 +32,7 @@ export const PlanetRow = memo(function PlanetRow({ list, row, showsYear, onOpen,
   const planet = summaryAt(list, row)
   const { origin, distance, spoken } = wordRow(planet, showsYear, t)
   return (
-    <Pressable
+    <Tappable
       role='button'
       aria-label={spoken}
       testID='planet-row'
@@ -47,6 +48,6 @@ export const PlanetRow = memo(function PlanetRow({ list, row, showsYear, onOpen,
         <ScoreBadge total={planet.total} verdict={planet.verdict} />
         <Text className='type-caption'>{distance}</Text>
       </View>
-    </Pressable>
+    </Tappable>
   )
 })

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
 import { SORTS } from '../../catalogue/search/filters.js'
 import { sortBy, sortOf, useFilters } from '../../state/filters.js'
 import { colors } from '../../utils/theme.js'
 import { Icon } from '../Icon.js'
+import { Tappable } from '../Tappable.js'
 import { Caption } from '../Typography.js'
 
 export function SortChoice() {
@@ -21,7 +22,7 @@ export function SortChoice() {
         className='shrink flex-row flex-wrap'
       >
         {SORTS.map((sort) => (
-          <Pressable
+          <Tappable
             key={sort}
             role='radio'
             aria-label={t(`explore.sortsSpoken.${sort}`)}
@@ -36,7 +37,7 @@ export function SortChoice() {
                 {t(`explore.sorts.${sort}`)}
               </Caption>
             </View>
-          </Pressable>
+          </Tappable>
         ))}
       </View>
     </View>

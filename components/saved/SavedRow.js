@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 
 import { firstLine } from '../../saved/note.js'
@@ -11,6 +11,7 @@ import { colors } from '../../utils/theme.js'
 import { Icon } from '../Icon.js'
 import { IconButton } from '../IconButton.js'
 import { PlanetDot } from '../PlanetDot.js'
+import { Tappable } from '../Tappable.js'
 import { Body, Caption } from '../Typography.js'
 
 const SWIPE_TO_REMOVE = 80
@@ -36,7 +37,7 @@ export function SavedRow({ record, onOpen }) {
   }
   return (
     <Swipeable
-      key={removals}
+      key={`${name} ${removals}`}
       testID='saved-row'
       containerStyle={FRAME}
       rightThreshold={SWIPE_TO_REMOVE}
@@ -44,7 +45,7 @@ export function SavedRow({ record, onOpen }) {
       onSwipeableWillOpen={remove}
     >
       <View className='flex-row items-center rounded-lg bg-sheet pr-1'>
-        <Pressable
+        <Tappable
           role='button'
           onPress={() => onOpen(name)}
           className='flex-1 flex-row items-center gap-3 py-2.5 pl-3 active:opacity-60'
@@ -60,7 +61,7 @@ export function SavedRow({ record, onOpen }) {
             {!summary && <Caption className='text-fair'>{t('planet.gone')}</Caption>}
             <Caption>{t('saved.on', { date: calendarDate(savedAt, t) })}</Caption>
           </View>
-        </Pressable>
+        </Tappable>
         <IconButton
           icon='trash-outline'
           color={colors.caption}

@@ -4,6 +4,7 @@ import { createArchive } from '../../../scripts/standIn/archive.js'
 import { SAMPLE_ROWS } from '../../../scripts/standIn/samplePlanets.js'
 import { serve } from '../../../scripts/standIn/server.js'
 import { driveApp } from './app.js'
+import { paceTaps } from './tapClock.js'
 import { createTouch } from './touch.js'
 
 export { expect }
@@ -20,6 +21,7 @@ export const test = base.extend({
   touch: async ({ page }, provide) => provide(await createTouch(page)),
   async app({ page, archive }, provide) {
     const server = await serve(archive, { webBuild: WEB_BUILD })
+    await paceTaps(page)
     const errors = []
     page.on('pageerror', (error) => errors.push(error.message))
     await provide(driveApp(page, server.origin))

@@ -1,0 +1,17 @@
+import { useId } from 'react'
+import { Pressable } from 'react-native'
+
+import { createTapGuard } from '../utils/tapGuard.js'
+
+const isMeant = createTapGuard()
+
+/**
+ * Every control is one of these. It is a Pressable that ignores the second half of a double tap
+ * which began on another control. A view that is reused for another job needs a new `key`.
+ */
+export function Tappable({ onPress, ...props }) {
+  const control = useId()
+  return (
+    <Pressable {...props} onPress={(event) => isMeant(control, event?.nativeEvent) && onPress()} />
+  )
+}

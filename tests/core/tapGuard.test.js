@@ -1,0 +1,35 @@
+import * as fc from 'fast-check'
+
+import { createTapGuard } from '../../utils/tapGuard.js'
+import { holds } from '../support/property.js'
+
+const at = (timeStamp, pageX = 100, pageY = 100) => ({ timeStamp, pageX, pageY })
+
+test.each([
+  ['the same place, at once', at(150), false],
+  ['a finger that wobbled', at(350, 112, 90), false],
+  ['the same place, after a look', at(400), true],
+  ['the next button along, at once', at(100, 144), true],
+  ['a keyboard', { timeStamp: 10 }, true],
+  ['a screen reader’s click', at(10, 0, 0), true],
+])('another control, tapped by %s', (_, touch, passes) => {
+  const isMeant = createTapGuard()
+  expect(isMeant('Save', at(0))).toBe(true)
+  expect(isMeant('star', touch)).toBe(passes)
+})
+
+test('steady tapping gets through to the control that is now there', () => {
+  const isMeant = createTapGuard()
+  isMeant('first bin', at(0))
+  expect([150, 300, 450].map((time) => isMeant('next bin', at(time)))).toEqual([false, false, true])
+})
+
+test('one control takes every tap, however fast', () => {
+  holds(
+    fc.property(fc.array(fc.nat(500)), (gaps) => {
+      const isMeant = createTapGuard()
+      let now = 0
+      return gaps.every((gap) => isMeant('zoom in', at((now += gap))))
+    })
+  )
+})
