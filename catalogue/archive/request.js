@@ -8,7 +8,7 @@ import { MOST_BYTES, parseReply } from './reply.js'
 const TIME_LIMIT_MS = 60_000
 
 // The archive sends no Content-Length, so progress runs against a reply's usual size.
-const USUAL_BYTES = 6e6
+const USUAL_BYTES = 7e6
 
 /** Downloads the archive's rows. `onProgress` hears a share from 0 to 1. */
 export async function fetchCatalogue(address, onProgress) {
@@ -32,7 +32,9 @@ export async function fetchCatalogue(address, onProgress) {
       // React Native sends and keeps cookies unless told not to.
       withCredentials: false,
       withXSRFToken: false,
-      onDownloadProgress: ({ loaded, total }) => {
+      onDownloadProgress: ({ event, total }) => {
+        // Android's count of bytes stays at 0 to the end, so this goes by the text itself.
+        const loaded = event.target.responseText.length
         if (Math.max(loaded, total ?? 0) > MOST_BYTES) stop('tooLarge')
         else onProgress(Math.min(1, loaded / (total || USUAL_BYTES)))
       },

@@ -24,7 +24,7 @@ test('gives the rows, and leaves no timer behind', async () => {
 test('a reply that keeps dripping is cut off at 60 s', async () => {
   const { failure, request } = await startHeldDownload()
   for (let second = 1; second < 60; second++) {
-    request.reportProgress(second)
+    request.receive(' ')
     await jest.advanceTimersByTimeAsync(1000)
   }
   expect(request.isAborted).toBeUndefined()
@@ -35,16 +35,16 @@ test('a reply that keeps dripping is cut off at 60 s', async () => {
 
 test('a reply is dropped as soon as it passes 100 MB', async () => {
   const { failure, request } = await startHeldDownload()
-  request.reportProgress(100e6 + 1)
+  request.receive(' '.repeat(100e6 + 1))
   expect(request.isAborted).toBe(true)
   expect(await failure).toBe('tooLarge')
 })
 
-test('progress follows the bytes, and never passes the end', async () => {
+test('progress follows the text received, and never passes the end', async () => {
   const shares = []
   const { request } = await startHeldDownload((share) => shares.push(share))
-  for (const bytes of [1.5e6, 3e6, 9e6]) {
-    request.reportProgress(bytes)
+  for (const length of [1.75e6, 1.75e6, 9e6]) {
+    request.receive(' '.repeat(length))
     await jest.advanceTimersByTimeAsync(1000)
   }
   expect(shares).toEqual([0.25, 0.5, 1])

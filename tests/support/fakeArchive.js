@@ -34,6 +34,7 @@ export class FakeRequest {
   listeners = new Set()
   onloadend = null
   status = 0
+  responseText = ''
   // As in React Native, cookies go unless they are turned off.
   withCredentials = true
 
@@ -49,8 +50,11 @@ export class FakeRequest {
   abort() {
     this.isAborted = true
   }
-  reportProgress(loaded) {
-    this.listeners.forEach((listener) => listener({ loaded, lengthComputable: false }))
+  /** Takes in more of the reply. As on Android, the event counts none of it. */
+  receive(text) {
+    this.responseText += text
+    const event = { target: this, loaded: 0, total: -1, lengthComputable: false }
+    this.listeners.forEach((listener) => listener(event))
   }
 
   async send(body) {
@@ -62,8 +66,8 @@ export class FakeRequest {
 
     const right = answerQuery(this.url.searchParams, rows)
     const reply = WRONG_REPLIES[archive.failure]?.(right.body) ?? right
-    Object.assign(this, { status: reply.status, responseText: reply.body })
-    this.reportProgress(reply.body.length)
+    Object.assign(this, { status: reply.status, responseText: '' })
+    this.receive(reply.body)
     this.onloadend()
   }
 }
