@@ -36,12 +36,12 @@ function Failure({ error, onRetry }) {
 
 export function LoadScreen() {
   const { status, lastError, start } = useDownload()
-  const damage = useCatalogue((state) => state.damage)
-  const isFirstLaunch = status === 'empty' && damage === null
+  const openError = useCatalogue((state) => state.openError)
+  const isFirstLaunch = status === 'empty' && openError === null
   useEffect(() => {
     if (isFirstLaunch) start()
   }, [isFirstLaunch, start])
 
-  const error = status === 'loading' ? null : (lastError ?? damage)
+  const error = status === 'loading' ? null : (lastError ?? openError)
   return <Splash>{error ? <Failure error={error} onRetry={start} /> : <Downloading />}</Splash>
 }

@@ -11,11 +11,15 @@ const DOWNLOAD_SHARE = 0.7
 
 const NO_CATALOGUE = { meta: null, list: null, table: null }
 
-/** At launch `table` comes a moment after `list`. `damage` is why the stored one did not open. */
+/**
+ * At launch `table` comes a moment after `list`. `openError` is why the stored catalogue did not
+ * open, and `lastError` why the last download failed. Each stays until a later try succeeds.
+ */
 export const useCatalogue = create(() => ({
   ...NO_CATALOGUE,
   isOpening: true,
-  damage: null,
+  openError: null,
+  lastError: null,
   progress: 0,
 }))
 
@@ -24,28 +28,39 @@ const inTurn = createQueue()
 
 const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))
 
-export async function openStoredCatalogue() {
-  const show = (catalogue) => useCatalogue.setState({ ...catalogue, isOpening: false })
-  const showList = (catalogue) => {
-    show(catalogue)
-    return afterPaint()
-  }
-  try {
-    show(await inTurn(() => openCatalogue(AsyncStorage, showList)))
-  } catch (damage) {
-    useCatalogue.setState({ ...NO_CATALOGUE, isOpening: false, damage })
-  }
+function show(catalogue, openError = null) {
+  useCatalogue.setState({ ...NO_CATALOGUE, ...catalogue, isOpening: false, openError })
 }
 
-export async function downloadCatalogue() {
-  const report = (from, span) => (share) =>
-    useCatalogue.setState(({ progress }) => ({ progress: Math.max(progress, from + span * share) }))
+const open = (onList) =>
+  inTurn(() => openCatalogue(AsyncStorage, onList).then(show, (error) => show(null, error)))
 
+export const openStoredCatalogue = () =>
+  open((listOnly) => {
+    show(listOnly)
+    return afterPaint()
+  })
+
+const report = (from, span) => (share) =>
+  useCatalogue.setState(({ progress }) => ({ progress: Math.max(progress, from + span * share) }))
+
+async function install(rows) {
+  const { table, openError } = useCatalogue.getState()
+  const catalogue = await installCatalogue(AsyncStorage, rows, {
+    oldTable: table,
+    isOldUnusable: openError?.reason === 'damaged',
+    onProgress: report(DOWNLOAD_SHARE, 1 - DOWNLOAD_SHARE),
+  })
+  show(catalogue)
+}
+
+/** Downloads and installs the catalogue, unless one that would not open does so on a new try. */
+export async function downloadCatalogue() {
   useCatalogue.setState({ progress: 0 })
+  if (useCatalogue.getState().openError) {
+    await open()
+    if (useCatalogue.getState().table) return
+  }
   const rows = await fetchCatalogue(ARCHIVE_ADDRESS, report(0, DOWNLOAD_SHARE))
-  const catalogue = await inTurn(() =>
-    installCatalogue(AsyncStorage, rows, { onProgress: report(DOWNLOAD_SHARE, 1 - DOWNLOAD_SHARE) })
-  )
-  useCatalogue.setState({ ...catalogue, damage: null })
-  return catalogue.meta
+  await inTurn(() => install(rows))
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query'
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query'
 import { useCallback } from 'react'
 
 import { describeFailure } from '../catalogue/CatalogueError.js'
@@ -7,42 +7,52 @@ import { calendarDate, planetCount } from '../localization/phrases.js'
 import { downloadCatalogue, useCatalogue } from './catalogue.js'
 import { showToast } from './toast.js'
 
-async function refreshCatalogue(oldMeta) {
+function announceRefresh(error) {
   const { t } = i18n
-  try {
-    const meta = await downloadCatalogue()
-    showToast({ text: t('refresh.done', { planets: planetCount(meta.planetCount, t) }) })
-    return meta
-  } catch (error) {
-    const text = t('refresh.failed', { date: calendarDate(oldMeta.fetchedAt, t) })
+  const { meta } = useCatalogue.getState()
+  if (error) {
+    const text = t('refresh.failed', { date: calendarDate(meta.fetchedAt, t) })
     showToast({ text, detail: describeFailure(error, t), isError: true })
-    throw error
+  } else {
+    showToast({ text: t('refresh.done', { planets: planetCount(meta.planetCount, t) }) })
   }
 }
 
+const mutationKey = ['download']
+
 const DOWNLOAD = {
-  queryKey: ['catalogue'],
-  queryFn() {
-    const { meta } = useCatalogue.getState()
-    return meta ? refreshCatalogue(meta) : downloadCatalogue()
+  mutationKey,
+  mutationFn: downloadCatalogue,
+  onSettled(_, lastError, { isRefresh }) {
+    useCatalogue.setState({ lastError })
+    if (isRefresh && useCatalogue.getState().meta) announceRefresh(lastError)
   },
-  // It runs only when asked: never on mount, focus or reconnect, and never again by itself.
-  enabled: false,
-  retry: false,
+  // Offline it must fail at once, and not wait to run by itself on reconnecting.
   networkMode: 'always',
-  gcTime: Infinity,
 }
 
-function statusOf({ isFetching, isError }, hasCatalogue) {
-  if (isFetching) return hasCatalogue ? 'refreshing' : 'loading'
-  if (isError) return 'error'
+function statusOf(isRunning, lastError, hasCatalogue) {
+  if (isRunning) return hasCatalogue ? 'refreshing' : 'loading'
+  if (lastError) return 'error'
   return hasCatalogue ? 'ready' : 'empty'
 }
 
-/** The catalogue's status and last error. `start` downloads, or joins the download under way. */
+/**
+ * The catalogue's status, and the last download's error until one succeeds. `start` downloads, or
+ * joins the download under way. Its promise settles when that ends, and never rejects.
+ */
 export function useDownload() {
-  const { refetch, isFetching, isError, error } = useQuery(DOWNLOAD)
+  const mutations = useQueryClient().getMutationCache()
+  const { mutateAsync } = useMutation(DOWNLOAD)
+  const isRunning = useIsMutating({ mutationKey }) > 0
+  const lastError = useCatalogue((state) => state.lastError)
   const hasCatalogue = useCatalogue((state) => state.meta !== null)
-  const start = useCallback(() => refetch({ cancelRefetch: false }), [refetch])
-  return { status: statusOf({ isFetching, isError }, hasCatalogue), lastError: error, start }
+
+  const start = useCallback(() => {
+    const running = mutations.find({ mutationKey, status: 'pending' })
+    const isRefresh = useCatalogue.getState().meta !== null
+    const ending = running ? running.continue() : mutateAsync({ isRefresh })
+    return ending.catch(() => {})
+  }, [mutations, mutateAsync])
+  return { status: statusOf(isRunning, lastError, hasCatalogue), lastError, start }
 }

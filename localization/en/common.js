@@ -21,6 +21,8 @@ export default {
     notCatalogue: 'The reply was an error or a sign-in page, not the catalogue.',
     cutOff: 'The reply was cut off or garbled.',
     noPlanets: 'The reply held no planets.',
+    tooFew: 'The reply held far fewer planets than the stored catalogue.',
+    unscorable: 'The reply lacked the figures that planets are scored by.',
     tooLarge: 'The reply was too large to be the catalogue.',
     storage: 'The catalogue could not be stored. This device may be full.',
     damaged: 'Your saved planets and notes are untouched.',

@@ -93,8 +93,13 @@ withSnapshots(test)('the real replies show their known figures', async ({ app, p
   await expect(page.getByTestId('property-distanceParsec')).toContainText('40.5 light-years')
   await app.goBack()
 
-  archive.rows = snapshotRows(SNAPSHOTS.raw)
+  archive.rows = snapshotRows(SNAPSHOTS.older)
   await app.openTab('About')
   await app.button('Refresh catalogue').tap()
-  await expect(app.count).toHaveText('6,298 planets')
+  await expect(app.count).toHaveText('5,766 planets')
+
+  archive.rows = snapshotRows(SNAPSHOTS.raw)
+  await app.button('Refresh catalogue').tap()
+  await expect(page.getByRole('alert')).toContainText('lacked the figures')
+  await expect(app.count).toHaveText('5,766 planets')
 })

@@ -87,6 +87,14 @@ test.each([
   }
 })
 
+test('a launch on which any one read fails opens the whole catalogue', async () => {
+  const { store, catalogue } = await installed(NEW_ROWS)
+  for (let keys = 0; store.readsLeft < 0 || keys === 0; keys++) {
+    const opened = await openCatalogue(store.failReadAfter(keys))
+    expect(contentOf(opened) === contentOf(catalogue)).toBe(true)
+  }
+})
+
 test('a launch on which storage cannot be read deletes nothing', async () => {
   const { store } = await installed()
   const before = store.entries()

@@ -30,7 +30,7 @@ export function createStorage(entries = []) {
     sizes.delete(key)
   }
   function read(key) {
-    if (storage.isUnreadable) throw new Error('The read failed')
+    if (storage.isUnreadable || storage.readsLeft-- === 0) throw new Error('The read failed')
     if (sizes.get(key) > ANDROID_READABLE_BYTES) throw new Error('Row too big for CursorWindow')
     return values.get(key) ?? null
   }
@@ -51,12 +51,15 @@ export function createStorage(entries = []) {
     failAfter: (keys) => Object.assign(storage, { writesLeft: keys }),
     /** The same, and nothing is written afterwards either. */
     killAfter: (keys) => Object.assign(storage, { writesLeft: keys, diesOnFailure: true }),
+    /** One read fails, after this many more keys have been read. */
+    failReadAfter: (keys) => Object.assign(storage, { readsLeft: keys }),
     reset(newEntries = []) {
       values.clear()
       sizes.clear()
       Object.assign(storage, {
         capacity: ANDROID_TOTAL_BYTES,
         writesLeft: Infinity,
+        readsLeft: Infinity,
         diesOnFailure: false,
         isKilled: false,
         isUnreadable: false,
