@@ -2,7 +2,8 @@ import omit from 'lodash/omit.js'
 
 import { planetCursor, tableFromRows } from '../planet/record.js'
 import { rowsByName } from './archive/reply.js'
-import { assessPlanet, INDEX_COLUMNS, ROW_COLUMNS, WORKING_COLUMNS } from './derivedColumns.js'
+import { assessPlanet } from './assessment.js'
+import { INDEX_COLUMNS, ROW_COLUMNS, WORKING_COLUMNS } from './derivedColumns.js'
 import { sortNames } from './search/sorts.js'
 import { joinPages } from './table.js'
 

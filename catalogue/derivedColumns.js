@@ -1,8 +1,5 @@
 // What the list needs beyond the archive's own fields. These columns are stored as a cache, which
 // is worked out again from those fields when it is outdated or unreadable. To add one, add a line.
-import { describeVisual, kindOf } from '../globe/visual.js'
-import { scoreInputs } from '../habitability/score.js'
-import { resolveInputs } from '../planet/inputs.js'
 import { inBatches } from '../utils/slices.js'
 import { searchKeysOf } from './search/names.js'
 import { orderBy } from './search/sorts.js'
@@ -10,18 +7,11 @@ import { orderBy } from './search/sorts.js'
 /** Raise this when the values in a column change. A new or renamed column needs no raise. */
 export const CACHE_REVISION = 2
 
-/** What the row columns are taken from. `planet` is a cursor: keep its values, and not it. */
-export function assessPlanet(planet) {
-  const inputs = resolveInputs(planet)
-  const score = scoreInputs(inputs)
-  return { planet, score, visual: describeVisual(planet.name, inputs, score.atmosphereScore) }
-}
-
-/** One value for each planet, from its assessment. A list row has them all under these names. */
+/** One value for each planet, from its Assessment. A list row has them all under these names. */
 export const ROW_COLUMNS = {
   total: ({ score }) => score.total,
   verdict: ({ score }) => score.verdict,
-  kind: ({ visual }) => kindOf(visual),
+  kind: ({ portrait }) => portrait.kind,
   baseColor: ({ visual }) => visual.baseColor,
 }
 

@@ -1,12 +1,21 @@
-import { describeVisual } from '../globe/visual.js'
-import { scoreInputs } from '../habitability/score.js'
-import { resolveInputs } from '../planet/inputs.js'
+import { figuresOf } from '../planet/figures.js'
 import { planetAt } from '../planet/record.js'
+import { assessPlanet } from './assessment.js'
+import { ranksAt } from './ranks.js'
+import { systemAt } from './system.js'
 
-/** The Planet, its score and its Visual, worked out from the archive's fields in a row. */
+/**
+ * All that a planet's page is made from, worked out when it opens: its Assessment, its `figures`,
+ * its `ranks` in the catalogue and its `system`.
+ * @typedef {import('./assessment.js').Assessment & { figures, ranks, system }} Details
+ */
 export function detailsAt(table, row) {
-  const planet = planetAt(table, row)
-  const inputs = resolveInputs(planet)
-  const score = scoreInputs(inputs)
-  return { planet, score, visual: describeVisual(planet.name, inputs, score.atmosphereScore) }
+  const assessment = assessPlanet(planetAt(table, row))
+  const { planet, inputs, portrait } = assessment
+  return {
+    ...assessment,
+    figures: figuresOf(planet, inputs, portrait),
+    ranks: ranksAt(table, row),
+    system: systemAt(table, row, assessment),
+  }
 }

@@ -22,7 +22,7 @@ export function PlanetDot({ color = colors.caption, kind = 'unknown' }) {
       className='h-6 w-6 items-center justify-center rounded-full'
       style={{ backgroundColor: color }}
     >
-      <Icon name={SYMBOLS[kind]} size={14} color={`${colors.space}cc`} />
+      <Icon name={SYMBOLS[kind] ?? 'ellipse'} size={14} color={`${colors.space}cc`} />
     </View>
   )
 }

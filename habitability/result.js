@@ -1,9 +1,9 @@
-import { gatherEvidence } from './explain/evidence.js'
 import { wordInsights } from './explain/insights.js'
 import { CLASS_LABELS, MODEL_VERSION } from './score.js'
 
-/** A planet's HabitabilityResult record, from its score. `t` is i18next's. */
-export function describeResult(planet, score, t) {
+/** A planet's HabitabilityResult record, from its Details. `t` is i18next's. */
+export function describeResult(details, t) {
+  const { planet, score } = details
   return {
     planetName: planet.name,
     modelVersion: MODEL_VERSION,
@@ -14,6 +14,6 @@ export function describeResult(planet, score, t) {
     total: score.total,
     habitable: score.verdict === 'temperate',
     classLabel: CLASS_LABELS[score.verdict],
-    insights: wordInsights(gatherEvidence(planet), t),
+    insights: wordInsights(details, t),
   }
 }

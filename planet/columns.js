@@ -1,10 +1,11 @@
+import { JUPITER } from './solarSystem.js'
+
 /**
- * The column table. It drives the query, the mapping, the storage and the property sheet.
- *
- * Each line: archive name, field, the kind of value accepted (see cells.js), and for a column on
- * the property sheet its group, unit and format. Its label is `properties:labels.<field>`.
+ * A line of the table below: the archive's name, the field, the kind of value accepted (see
+ * cells.js), and for a property on the sheet its group, unit and format. Its label is
+ * `properties:labels.<field>`.
  */
-const column = (archive, field, kind, group, unit, format = 'significant') => ({
+const column = (archive, field, kind, group, unit, format = 'listed') => ({
   archive,
   field,
   kind,
@@ -16,28 +17,35 @@ const column = (archive, field, kind, group, unit, format = 'significant') => ({
 /** A column that a Planet keeps under `extra`. */
 const extra = (...line) => ({ ...column(...line), isExtra: true })
 
-export const COLUMNS = [
+/** The flag that makes the value of the field `limits` an upper (1) or a lower (-1) limit. */
+const limit = (archive, field, limits) => ({ ...extra(archive, field, 'limit'), limits })
+
+/** Another field in Jupiter's units. It is worked out, and not downloaded. */
+const inJupiters = (field, source, per) => ({
+  ...column(null, field, null, 'planet', 'jupiter', 'significant'),
+  source,
+  per,
+})
+
+const TABLE = [
   column('pl_name', 'name', 'name'),
   column('pl_rade', 'radiusEarth', 'positive', 'planet', 'earth'),
-  extra('pl_radj', 'radiusJupiter', 'positive', 'planet', 'jupiter'),
+  inJupiters('radiusJupiter', 'radiusEarth', JUPITER.radius),
   column('pl_bmasse', 'massEarth', 'positive', 'planet', 'earth'),
-  extra('pl_bmassj', 'massJupiter', 'positive', 'planet', 'jupiter'),
+  inJupiters('massJupiter', 'massEarth', JUPITER.mass),
   extra('pl_dens', 'density', 'positive', 'planet', 'density'),
   column('pl_eqt', 'eqTempK', 'positive', 'planet', 'kelvin'),
   column('pl_insol', 'insolationEarth', 'positive', 'planet', 'earth'),
-  extra('pl_radelim', 'radiusLimit', 'limit'),
-  extra('pl_bmasselim', 'massLimit', 'limit'),
   extra('pl_bmassprov', 'massSource', 'text'),
 
   column('pl_orbper', 'orbitalPeriodDays', 'positive', 'orbit', null, 'period'),
   column('pl_orbsmax', 'semiMajorAxisAu', 'positive', 'orbit', 'au'),
   column('pl_orbeccen', 'eccentricity', 'fraction', 'orbit'),
-  extra('pl_orbincl', 'inclination', 'number', 'orbit', 'degrees'),
+  extra('pl_orbincl', 'inclination', 'number', 'orbit', 'degrees', 'angle'),
   extra('tran_flag', 'transits', 'flag', 'orbit', null, 'yesNo'),
   extra('pl_trandep', 'transitDepth', 'positive', 'orbit', 'percent'),
   extra('pl_trandur', 'transitHours', 'positive', 'orbit', 'hours'),
   extra('cb_flag', 'circumbinary', 'flag', 'orbit', null, 'yesNo'),
-  extra('pl_orbeccenlim', 'eccentricityLimit', 'limit'),
 
   column('hostname', 'hostName', 'text', 'star', null, 'plain'),
   column('sy_dist', 'distanceParsec', 'positive', 'star', null, 'distance'),
@@ -53,12 +61,34 @@ export const COLUMNS = [
   extra('sy_vmag', 'magnitude', 'number', 'star'),
   column('sy_snum', 'numStars', 'count', 'star'),
   column('sy_pnum', 'numPlanets', 'count', 'star'),
-  extra('ra', 'rightAscension', 'number', 'star', 'degrees', 'coordinate'),
-  extra('dec', 'declination', 'number', 'star', 'degrees', 'coordinate'),
+  extra('ra', 'rightAscension', 'number', 'star', 'degrees', 'angle'),
+  extra('dec', 'declination', 'number', 'star', 'degrees', 'angle'),
 
   column('discoverymethod', 'discoveryMethod', 'text', 'discovery', null, 'plain'),
   column('disc_year', 'discoveryYear', 'count', 'discovery', null, 'plain'),
   column('disc_facility', 'discoveryFacility', 'text', 'discovery', null, 'plain'),
   extra('disc_telescope', 'telescope', 'text', 'discovery', null, 'plain'),
   extra('pl_controv_flag', 'disputed', 'flag', 'discovery', null, 'yesNo'),
+
+  limit('pl_radelim', 'radiusLimit', 'radiusEarth'),
+  limit('pl_bmasselim', 'massLimit', 'massEarth'),
+  limit('pl_denslim', 'densityLimit', 'density'),
+  limit('pl_eqtlim', 'eqTempLimit', 'eqTempK'),
+  limit('pl_orbperlim', 'periodLimit', 'orbitalPeriodDays'),
+  limit('pl_orbsmaxlim', 'semiMajorAxisLimit', 'semiMajorAxisAu'),
+  limit('pl_orbeccenlim', 'eccentricityLimit', 'eccentricity'),
+  limit('pl_orbincllim', 'inclinationLimit', 'inclination'),
+  limit('pl_trandeplim', 'transitDepthLimit', 'transitDepth'),
+  limit('pl_trandurlim', 'transitHoursLimit', 'transitHours'),
+  limit('st_tefflim', 'starTeffLimit', 'starTeffK'),
+  limit('st_agelim', 'starAgeLimit', 'starAgeGyr'),
+  limit('st_metlim', 'starMetallicityLimit', 'starMetallicity'),
+  limit('st_logglim', 'starGravityLimit', 'starGravityLog'),
+  limit('st_rotplim', 'starRotationLimit', 'starRotationDays'),
 ]
+
+/** What is downloaded and stored. */
+export const COLUMNS = TABLE.filter(({ archive }) => archive)
+
+/** What the property sheet shows, in order. */
+export const PROPERTIES = TABLE.filter(({ group }) => group)

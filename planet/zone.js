@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp.js'
 
-import { SUN_TEFF_K } from './inputs.js'
+import { SUN_TEFF_K } from './solarSystem.js'
 
 /** The star temperatures that the fit below covers. A star beyond them takes the nearer end. */
 export const COOLEST_FITTED_K = 2600
@@ -41,10 +41,25 @@ export function zoneBasis(starTeffK) {
 // The two outer limits lie within a measurement's error of each other, so the cold edge is widened.
 const COLD_EDGE_WIDTH = 1.2
 
-/** Where so much light puts a planet, from the star outwards. */
-export function placeInZone(starlight, { optimistic, conservative }) {
+const WIDEST = {
+  inner: habitableZone(HOTTEST_FITTED_K).optimistic.inner,
+  outer: habitableZone(COOLEST_FITTED_K).optimistic.outer,
+}
+
+/** Where so much light from such a star puts a planet, from the star outwards. */
+export function placeInZone(starlight, starTeffK) {
+  // Nearly every planet is outside every star's zone, which spares the fit.
+  if (starlight > WIDEST.inner) return 'tooWarm'
+  if (starlight < WIDEST.outer) return 'tooCold'
+  const { optimistic, conservative } = habitableZone(starTeffK)
   if (starlight > optimistic.inner) return 'tooWarm'
   if (starlight > conservative.inner) return 'warmEdge'
   if (starlight >= conservative.outer * COLD_EDGE_WIDTH) return 'inZone'
   return starlight >= optimistic.outer ? 'coldEdge' : 'tooCold'
+}
+
+/** How far across the optimistic zone, on a log scale: 0 at its warm edge and 1 at its cold one. */
+export function shareAcrossZone(starlight, starTeffK) {
+  const { inner, outer } = habitableZone(starTeffK).optimistic
+  return Math.log(inner / starlight) / Math.log(inner / outer)
 }

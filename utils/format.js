@@ -1,3 +1,6 @@
+// Rounds a half up, as the digits are written: toFixed and toPrecision take 1.045 down to 1.04.
+import round from 'lodash/round.js'
+
 /** Puts thousands separators into a number that is already rounded. */
 export function groupDigits(number) {
   return String(number).replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','))
@@ -11,19 +14,31 @@ const withoutExponent = (number) =>
     (_, first, rest, power) => `0.${'0'.repeat(power - 1)}${first}${rest}`
   )
 
-/** Rounds to significant figures, but keeps every whole digit below a million. */
-export function formatSignificant(value, figures = 3) {
-  const size = Math.abs(value)
-  const keepsWholeDigits = size >= 10 ** figures && size < 1e6
-  const rounded = keepsWholeDigits ? Math.round(value) : Number(value.toPrecision(figures))
-  return withTrueMinus(groupDigits(withoutExponent(rounded)))
+export function formatDecimals(value, decimals) {
+  return withTrueMinus(groupDigits(withoutExponent(round(value, decimals))))
 }
 
-export function formatDecimals(value, decimals) {
-  return withTrueMinus(groupDigits(Number(value.toFixed(decimals))))
+const decimalsFor = (value, figures) =>
+  value === 0 ? 0 : figures - 1 - Math.floor(Math.log10(Math.abs(value)))
+
+/** Rounds to significant figures, but keeps every whole digit below a million. */
+export function formatSignificant(value, figures = 3) {
+  const decimals = decimalsFor(value, figures)
+  return formatDecimals(value, Math.abs(value) < 1e6 ? Math.max(0, decimals) : decimals)
+}
+
+/** A value of the archive's: three figures, and four from 10 up, so that 17.02 is not 17. */
+export const formatListed = (value) => formatSignificant(value, Math.abs(value) < 10 ? 3 : 4)
+
+/** The two figures that a sentence can carry. */
+export const formatRoughly = (value) => formatDecimals(value, decimalsFor(value, 2))
+
+/** A share of 1 as a percentage: whole, but with two figures below 10. */
+export function formatPercent(share) {
+  return formatDecimals(100 * round(share, Math.max(2, decimalsFor(share, 2))), 8)
 }
 
 /** One decimal below 100 light-years, whole numbers above. */
 export function formatLightYears(lightYears) {
-  return lightYears < 99.95 ? lightYears.toFixed(1) : groupDigits(Math.round(lightYears))
+  return lightYears < 99.95 ? round(lightYears, 1).toFixed(1) : formatDecimals(lightYears, 0)
 }

@@ -16,7 +16,7 @@ function wordRow(planet, showsYear, t) {
   const spoken = [
     name,
     origin,
-    t(`globe:types.${planet.kind}`),
+    t(`portrait:kinds.${planet.kind}`),
     total !== null && t('row.score', { total }),
     t(`habitability:classes.${verdict}`),
     figure && t('properties:units.lightYears', { figure }),

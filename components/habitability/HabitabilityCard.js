@@ -16,11 +16,12 @@ import { ZoneChart } from './ZoneChart.js'
 const Rule = () => <View className='my-1 h-[1px] bg-white/10' />
 
 /** A planet's score and the reasons for it. `score` is the record that scoreInputs gives. */
-export function HabitabilityCard({ planet, score }) {
+export function HabitabilityCard({ details }) {
+  const { score } = details
   const { t } = useTranslation('habitability')
   const { insights, bars, zone, isHeldBack, estimates } = useMemo(
-    () => explainScore(planet, score, t),
-    [planet, score, t]
+    () => explainScore(details, t),
+    [details, t]
   )
 
   return (

@@ -10,11 +10,11 @@ import { PropertySheet } from './PropertySheet.js'
 
 export function PlanetPage({ details, bottom, onExpand }) {
   const { t } = useTranslation()
-  const { planet, score, visual } = details
+  const { planet, visual } = details
   const globeHeight = useRef(Infinity)
   const [isGlobeInView, setGlobeInView] = useState(true)
   // The sheet starts below the fold, so the first paint does not wait for it.
-  const sheetPlanet = useDeferredValue(planet, null)
+  const sheetDetails = useDeferredValue(details, null)
 
   const keepGlobeHeight = ({ nativeEvent: { layout } }) => {
     // In a browser, a covered page reports no height.
@@ -35,8 +35,8 @@ export function PlanetPage({ details, bottom, onExpand }) {
       <View className='gap-3 px-4 pt-3'>
         {planet.extra.disputed === 1 && <Notice text={t('planet.disputed')} />}
         <NotePanel name={planet.name} />
-        <HabitabilityCard planet={planet} score={score} />
-        {sheetPlanet && <PropertySheet planet={sheetPlanet} />}
+        <HabitabilityCard details={details} />
+        {sheetDetails && <PropertySheet details={sheetDetails} />}
       </View>
     </ScrollView>
   )

@@ -30,9 +30,9 @@ function Property({ field, label, text, note, t }) {
   )
 }
 
-export const PropertySheet = memo(function PropertySheet({ planet }) {
+export const PropertySheet = memo(function PropertySheet({ details }) {
   const { t } = useTranslation()
-  return propertySheet(planet, t).map(({ group, title, properties }) => (
+  return propertySheet(details, t).map(({ group, title, properties }) => (
     <Panel key={group} title={title}>
       <View className='-mb-2.5'>
         {properties.map((property) => (

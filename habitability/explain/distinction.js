@@ -1,45 +1,58 @@
-import { formatLightYears } from '../../utils/format.js'
-import { DAYS_PER_YEAR } from '../../planet/inputs.js'
-import { roughly, wordCount } from './quantities.js'
+import minBy from 'lodash/minBy.js'
 
-const HOURS_PER_DAY = 24
+import { listedFigure } from '../../planet/figures.js'
+import { isFieldDoubtful } from '../../planet/portrait.js'
+import { wordProperty } from '../../planet/sheet.js'
+import { hashText } from '../../utils/random.js'
+import { COMMON_TRAITS, RARE_TRAITS } from './traits.js'
 
-const below = (value, bound) => value !== null && value < bound
-const above = (value, bound) => value !== null && value > bound
+/** A planet with fewer than this many ahead of it holds a rank that outshines any trait. */
+const OUTSTANDING = 10
 
-/** Each trait and its test, the most striking first. The last ones fit nearly any planet. */
-const TRAITS = [
-  ['veryNear', ({ planet }) => below(planet.distanceLy, 20)],
-  ['twoSuns', ({ planet }) => planet.extra.circumbinary === 1],
-  ['shortYear', ({ planet }) => below(planet.orbitalPeriodDays, 1)],
-  ['manyPlanets', ({ planet }) => above(planet.numPlanets, 4)],
-  ['stretchedOrbit', ({ inputs }) => above(inputs.eccentricity, 0.6) && inputs.eccentricity < 1],
-  ['longYear', ({ planet }) => above(planet.orbitalPeriodDays, 100 * DAYS_PER_YEAR)],
-  ['near', ({ planet }) => below(planet.distanceLy, 50)],
-  ['manyStars', ({ planet }) => above(planet.numStars, 1)],
-  ['veryFar', ({ planet }) => above(planet.distanceLy, 10_000)],
-  ['year', ({ planet }) => planet.orbitalPeriodDays !== null],
-  ['distance', ({ planet }) => planet.distanceLy !== null],
-]
-
-function wordPeriod(days, t) {
-  if (days < 1) return wordCount('hours', days * HOURS_PER_DAY, t)
-  if (days < 2 * DAYS_PER_YEAR) return wordCount('days', days, t)
-  return wordCount('years', days / DAYS_PER_YEAR, t)
+/** A rank is told only for a measured figure. */
+function bestRank({ planet, portrait, ranks }) {
+  const isFirm = ({ field }) =>
+    listedFigure(planet, field).mark === null && !isFieldDoubtful(portrait, field)
+  return minBy(ranks.filter(isFirm), 'ahead')
 }
 
-/** A sentence on what sets a planet apart, or null when nothing of the kind is known. */
-export function wordDistinction(evidence, t) {
-  const [trait] = TRAITS.find(([, applies]) => applies(evidence)) ?? []
-  if (!trait) return null
-  const { planet, inputs } = evidence
-  return t(`habitability:insights.distinction.${trait}`, {
-    lightYears: planet.distanceLy && formatLightYears(planet.distanceLy),
-    period: planet.orbitalPeriodDays && wordPeriod(planet.orbitalPeriodDays, t),
-    swing:
-      below(inputs.eccentricity, 1) &&
-      roughly((1 + inputs.eccentricity) / (1 - inputs.eccentricity)),
-    planets: planet.numPlanets,
-    stars: planet.numStars,
+function wordRank({ ranking, field, ahead, isTied }, { planet }, t) {
+  const place = ahead > 0 ? 'behind' : isTied ? 'tied' : 'first'
+  return t(`insights:ranks.${ranking}.fact`, {
+    figure: wordProperty(planet, field, t),
+    place: t(`insights:ranks.${place}`, {
+      count: ahead,
+      superlative: t(`insights:ranks.${ranking}.superlative`),
+      comparative: t(`insights:ranks.${ranking}.comparative`, { count: Math.max(1, ahead) }),
+    }),
   })
+}
+
+/** The first of some traits that a planet has, in words. */
+function wordFirstTrait(traits, details, t) {
+  for (const [name, valuesOf] of traits) {
+    const values = valuesOf(details, t)
+    if (values) return t(`insights:traits.${name}`, values)
+  }
+  return null
+}
+
+/** An order that is the same for a planet each time, and differs from its neighbours'. */
+const shuffledFor = (name, traits) =>
+  traits
+    .map((trait) => [hashText(name + trait[0]), trait])
+    .sort(([one], [other]) => one - other)
+    .map(([, trait]) => trait)
+
+/** A sentence on what sets a planet apart: a rank, a rare trait, or one of its common ones. */
+export function wordDistinction(details, t) {
+  const rank = bestRank(details)
+  const rankInWords = rank && wordRank(rank, details, t)
+  if (rank?.ahead < OUTSTANDING) return rankInWords
+  return (
+    wordFirstTrait(Object.entries(RARE_TRAITS), details, t) ??
+    rankInWords ??
+    wordFirstTrait(shuffledFor(details.planet.name, Object.entries(COMMON_TRAITS)), details, t) ??
+    t('insights:traits.none')
+  )
 }

@@ -1,22 +1,29 @@
+import { markFromMassAndRadius } from '../../planet/marks.js'
+import {
+  withMarkInWords,
+  wordAge,
+  wordAmount,
+  wordKelvin,
+  wordTemperature,
+} from '../../planet/wording.js'
 import { formatSignificant } from '../../utils/format.js'
 import { ECCENTRIC_ABOVE, escapeSpeed, RADIUS_RANGE } from '../factors.js'
-import { wordAge, wordAmount, wordKelvin, wordTemperature } from './quantities.js'
 
-function temperatureReading({ inputs, light, isScoredByTemperature }, t) {
-  if (isScoredByTemperature) {
+function temperatureReading({ inputs, figures }, t) {
+  if (inputs.insolation === null) {
     const temperature = wordTemperature(inputs.eqTempK, t)
     return t('habitability:readings.temperature', { temperature })
   }
-  return t('habitability:readings.light', { amount: wordAmount(light, t) })
+  return t('habitability:readings.light', { amount: wordAmount(figures.starlight, t) })
 }
 
-const sizeReading = ({ radius }, t) =>
-  t('habitability:readings.width', { amount: wordAmount(radius, t) })
+const sizeReading = ({ figures: { radius, mass } }, t) =>
+  t(`habitability:readings.${radius ? 'width' : 'mass'}`, { amount: wordAmount(radius ?? mass, t) })
 
-function atmosphereReading({ inputs, radius, mass }, t) {
+function atmosphereReading({ inputs, figures: { radius, mass } }, t) {
   if (inputs.radius > RADIUS_RANGE.ceiling) return t('habitability:readings.deepGas')
-  const qualifier = radius.qualifier || mass.qualifier ? 'estimated' : null
-  const amount = wordAmount({ value: escapeSpeed(inputs), qualifier }, t)
+  const isMeasured = radius && mass && markFromMassAndRadius(mass.mark, radius.mark) === null
+  const amount = wordAmount({ value: escapeSpeed(inputs), mark: isMeasured ? null : 'estimate' }, t)
   if ((inputs.eccentricity ?? 0) <= ECCENTRIC_ABOVE) {
     return t('habitability:readings.escape', { amount })
   }
@@ -24,10 +31,11 @@ function atmosphereReading({ inputs, radius, mass }, t) {
   return t('habitability:readings.escapeAndOrbit', { amount, eccentricity })
 }
 
-function starReading({ inputs: { starTeffK, starAgeGyr } }, t) {
-  const temperature = wordKelvin(starTeffK, t)
-  if (starAgeGyr === null) return t('habitability:readings.star', { temperature })
-  return t('habitability:readings.starAndAge', { temperature, age: wordAge(starAgeGyr, t) })
+function starReading({ inputs, figures: { starAge } }, t) {
+  const temperature = wordKelvin(inputs.starTeffK, t)
+  if (starAge === null) return t('habitability:readings.star', { temperature })
+  const age = withMarkInWords(wordAge(starAge.value, t), starAge.mark, t)
+  return t('habitability:readings.starAndAge', { temperature, age })
 }
 
 /** For each factor, a function that words the value behind its bar. The factor must be known. */
@@ -39,13 +47,13 @@ export const READING_OF = {
 }
 
 /** A line for each estimate that a score rests on. */
-export function wordEstimates({ inputs, light, radius, mass }, t) {
+export function wordEstimates({ inputs, figures: { starlight, radius, mass } }, t) {
   // Above this radius the atmosphere factor is zero whatever the mass.
   const doesMassCount = inputs.radius <= RADIUS_RANGE.ceiling
   return [
-    light?.qualifier && (inputs.isStarlightFromTemperature ? 'lightByTemperature' : 'lightByOrbit'),
-    radius?.qualifier && (radius.qualifier === 'estimated' ? 'radius' : 'radiusLimit'),
-    doesMassCount && mass?.qualifier && (mass.qualifier === 'estimated' ? 'mass' : 'minimumMass'),
+    starlight?.mark && (inputs.isStarlightFromTemperature ? 'lightByTemperature' : 'lightByOrbit'),
+    radius?.mark && (radius.mark === 'estimate' ? 'radius' : 'radiusLimit'),
+    doesMassCount && mass?.mark && (mass.mark === 'minimum' ? 'minimumMass' : 'mass'),
   ]
     .filter(Boolean)
     .map((estimate) => t(`habitability:estimates.${estimate}`))

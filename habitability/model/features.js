@@ -1,4 +1,4 @@
-import { SUN_TEFF_K } from '../../planet/inputs.js'
+import { SUN_TEFF_K } from '../../planet/solarSystem.js'
 import { COOLEST_FITTED_K, HOTTEST_FITTED_K } from '../../planet/zone.js'
 
 /**

@@ -1,5 +1,3 @@
-import insights from './insights.js'
-
 export default {
   title: 'Habitability',
   classes: {
@@ -29,6 +27,7 @@ export default {
     light: '{{amount}} Earth’s light',
     temperature: '{{temperature}} at equilibrium',
     width: '{{amount}} Earth’s width',
+    mass: '{{amount}} Earth’s mass',
     escape: '{{amount}} Earth’s escape speed',
     escapeAndOrbit: '{{amount}} Earth’s escape speed, on an orbit of eccentricity {{eccentricity}}',
     deepGas: 'Likely a deep envelope of gas',
@@ -79,28 +78,4 @@ export default {
     fallback:
       'The scoring model could not be loaded, so the score is a weighted average of the bars. It is not a chance of life.',
   },
-  amount: {
-    percent: '{{value}}% of',
-    times: '{{value}} times',
-    fraction: '1/{{value}} of',
-    tiny: 'less than a millionth of',
-    vast: 'over a million times',
-    estimated: 'an estimated {{amount}}',
-    atLeast: 'more than {{amount}}',
-    atMost: 'less than {{amount}}',
-  },
-  units: {
-    kelvin: '{{value}}\u00a0K',
-    kelvinAndCelsius: '{{kelvin}} ({{celsius}}\u00a0°C)',
-    hours_one: '{{value}} hour',
-    hours_other: '{{value}} hours',
-    days_one: '{{value}} day',
-    days_other: '{{value}} days',
-    years_one: '{{value}} Earth year',
-    years_other: '{{value}} Earth years',
-    newborn: 'under a million years',
-    millionYears: '{{value}} million years',
-    billionYears: '{{value}} billion years',
-  },
-  insights,
 }

@@ -1,126 +1,247 @@
-const IN_ZONE = 'sits in its star’s habitable zone'
-const FIGURES_DISAGREE =
-  'It gets {{amount}} the light Earth does, yet its listed temperature is {{temperature}}.'
+const LIT = '{{itsStar}} gives it {{light}} the light Earth gets'
+const HEATED = '{{itsStar}} heats it to {{celsius}}'
+const BARE_OR_STEAMY = 'With {{size}}, it could be bare rock or be wrapped in thick steam.'
 
-// An `asset` or a `drawback` is a clause of the headline. A `detail` is a whole sentence.
+/** `fact` is the whole sentence, around the planet's `figure` and its `place` in the ranking. */
+const ranking = (fact, superlative, one, other) => ({
+  fact,
+  superlative,
+  comparative_one: one,
+  comparative_other: other,
+})
+
 export default {
   headline: {
-    but: '{{first}} but {{second}}.',
-    and: '{{first}} and {{second}}.',
-    alone: '{{first}}.',
+    but: 'This is {{kind}}: it {{first}} but {{second}}.',
+    and: 'This is {{kind}}: it {{first}} and {{second}}.',
+    alone: 'This is {{kind}}: it {{first}}.',
+    doubtful: 'What this planet is remains open: the archive’s figures for it cannot all be right.',
   },
-  figures: {
-    light: 'It gets {{amount}} the light Earth does',
-    temperature: 'Its equilibrium temperature is {{temperature}}',
-    width: '{{amount}} Earth’s width',
+  // Halves of the headline. `_ground` is for a planet with a solid surface.
+  clauses: {
+    temperature: {
+      inZone: 'sits in its star’s habitable zone',
+      warmEdge: 'lies near the warm edge of its star’s habitable zone',
+      coldEdge: 'lies near the cold edge of its star’s habitable zone',
+      tooWarm: 'lies closer in than its star’s habitable zone',
+      scorched: 'is baked by its star',
+      scorched_ground: 'is too hot for liquid water',
+      molten: 'is roasted by its star',
+      molten_ground: 'is far too hot for liquid water',
+      frozen: 'lies beyond its star’s habitable zone',
+      glowing: 'still glows with the heat of its birth',
+      doubtful: 'has conflicting figures for its warmth',
+      unknown: 'has no known temperature',
+    },
+    size: {
+      rocky: 'is the right size to be made of rock',
+      tiny: 'is too small to keep much air',
+      large: 'is a good deal larger than Earth',
+      light: 'is too light to be rock alone',
+      dense: 'is far larger and heavier than Earth',
+      subNeptune: 'is likely too large to be rocky',
+      neptuneLike: 'is too large to be rocky',
+      giant: 'has no solid surface',
+    },
+    atmosphere: {
+      thin: 'may have too little gravity to keep its air',
+      crushing: 'may be heavy enough to hold a crushing atmosphere',
+      eccentric: 'follows a stretched orbit that would swing its climate',
+    },
+    star: {
+      dead: 'orbits the remains of a dead star',
+      giant: 'orbits a swollen star near the end of its life',
+      brownDwarf: 'orbits a brown dwarf, which is steadily fading',
+      redDwarf: 'orbits a red dwarf, a kind of star prone to flares',
+      cool: 'orbits a star far cooler than the Sun',
+      hot: 'orbits a harsh star, much hotter than the Sun',
+      young: 'orbits a star listed as young, and so likely restless',
+    },
+  },
+  itsStar: {
+    pulsar: 'Its pulsar',
+    whiteDwarf: 'The white dwarf',
+    hotSubdwarf: 'The subdwarf',
+    brownDwarf: 'The brown dwarf',
+    redDwarf: 'Its red dwarf star',
+    orangeDwarf: 'Its orange dwarf star',
+    sunLike: 'Its Sun-like star',
+    hot: 'Its star, hotter than the Sun,',
+    subgiant: 'Its swelling star',
+    giant: 'Its giant star',
+    unknown: 'Its star',
+  },
+  warmth: {
+    ground: {
+      molten: `${HEATED}, enough to melt rock on its day side.`,
+      scorched: `${HEATED}, past the boiling point of water.`,
+      tooWarm: `${LIT}, so any water has probably boiled away, as on Venus.`,
+      warmEdge: `${LIT}, so water could be liquid, but a runaway greenhouse like Venus’s is a risk.`,
+      temperate: `${LIT}, which could keep water liquid under the right atmosphere.`,
+      coldEdge: `${LIT}, so only a thick greenhouse atmosphere could keep water liquid.`,
+      frozen: `${LIT}, so any water on it is probably ice.`,
+    },
+    gas: {
+      ultraHot: `${HEATED}, so hot that iron turns to vapour in its sky.`,
+      molten: `${HEATED}, so any clouds would be made of minerals.`,
+      scorched: `${HEATED}, too hot for clouds like Earth’s.`,
+      tooWarm: `${LIT}, so its skies are probably warm and hazy.`,
+      inZone: `${LIT}, mild enough for clouds like Earth’s to form high in its air.`,
+      frozen: `${LIT}, so its cloud tops are probably bitterly cold.`,
+    },
+    unsized: `${LIT}.`,
+    glowing: '{{itsStar}} is too far off to warm it much: its own heat keeps it at {{celsius}}.',
+    glowingUnmeasured:
+      '{{itsStar}} is too far off to light it, so telescopes see it by its own infrared glow.',
+    doubtful:
+      'The archive’s figures disagree: {{light}} the light Earth gets does not fit a temperature of {{celsius}}.',
+  },
+  sizes: {
+    radius: '{{amount}} Earth’s width',
+    radius_jupiter: '{{amount}} Jupiter’s width',
     mass: '{{amount}} Earth’s mass',
+    mass_jupiter: '{{amount}} Jupiter’s mass',
   },
-  temperature: {
-    inZone: {
-      asset: IN_ZONE,
-      detail: '{{warmth}}, which could keep water liquid under the right atmosphere.',
+  makeUp: {
+    rocky: 'With {{size}}, it is probably rock around an iron core, as Earth is.',
+    rockyOrWatery: {
+      molten: BARE_OR_STEAMY,
+      scorched: BARE_OR_STEAMY,
+      tooWarm: BARE_OR_STEAMY,
+      inZone: 'With {{size}}, it could be a large ball of rock or a world of deep ocean.',
+      frozen: 'With {{size}}, it could be a large ball of rock, or of rock and ice.',
+      unknown: 'With {{size}}, it could be a large ball of rock or hold much lighter matter too.',
     },
-    warmEdge: {
-      asset: IN_ZONE,
-      drawback: 'lies near the warm edge of the habitable zone',
-      detail: '{{warmth}}, enough that a runaway greenhouse like Venus’s is a risk.',
-    },
-    coldEdge: {
-      asset: IN_ZONE,
-      drawback: 'lies near the cold edge of the habitable zone',
-      detail: '{{warmth}}, so only a thick greenhouse atmosphere could keep it from freezing.',
-    },
-    tooWarm: {
-      drawback: 'lies closer in than the habitable zone',
-      detail: '{{warmth}}, so any ocean would probably evaporate.',
-      detail_fullBar:
-        '{{warmth}}: mild by the temperature bar’s rule of thumb, but too warm for this star’s own zone.',
-    },
-    tooCold: {
-      drawback: 'lies beyond the habitable zone',
-      detail: '{{warmth}}, so any ocean would probably freeze over.',
-      detail_fullBar:
-        '{{warmth}}: mild by the temperature bar’s rule of thumb, but too cold for this star’s own zone.',
-    },
-    hot: {
-      drawback: 'is too hot for liquid water',
-      detail: '{{warmth}}, enough to boil oceans away.',
-    },
-    molten: {
-      drawback: 'is far too hot for liquid water',
-      detail: '{{warmth}}, enough to melt rock.',
-    },
-    frozen: {
-      drawback: 'is far too cold for liquid water',
-      detail: '{{warmth}}, so any water would be ice.',
-    },
-    listedHot: { drawback: 'is listed as too hot for liquid water', detail: FIGURES_DISAGREE },
-    conflicting: { drawback: 'has conflicting figures for its warmth', detail: FIGURES_DISAGREE },
-    unknown: { drawback: 'has no known temperature' },
+    subNeptune:
+      'With {{size}}, it is of a kind that the solar system lacks, probably wrapped in a deep, hazy atmosphere.',
+    neptuneLike:
+      'With {{size}}, it is probably a deep atmosphere over a heavy core, as Neptune is.',
+    giant: 'With {{size}}, it is probably made mostly of hydrogen and helium.',
+    nearlyStar: 'With {{size}}, it is near the border between giant planets and failed stars.',
+    unknown: 'All that is known of its size is a limit: {{size}}.',
+    rock: 'Its density, {{density}}, fits a planet of rock and iron like Earth.',
+    iron: 'Its density, {{density}}, is high enough to suggest a very large iron core.',
+    light: 'Its density, {{density}}, is so low that much of it must be lighter than rock.',
+    dense:
+      'Its density, {{density}}, is above Earth’s, so it must be mostly heavy matter, with little gas.',
+    puffy: 'Its density, {{density}}, is far below water’s: it is a puffed-up planet.',
+    doubtful: 'It is listed at {{radius}} and {{mass}}, a doubtful pair for any planet.',
+    doubtful_alone: 'Its listed size is doubtful, being far beyond that of any other planet.',
   },
-  size: {
-    rocky: {
-      asset: 'is the right size for a rocky world',
-      detail: 'At {{size}}, it is probably made of rock, as Earth is.',
-    },
-    tiny: {
-      drawback: 'is very small for a habitable world',
-      detail: 'At {{size}}, it is smaller than Mars and would struggle to keep its air.',
-    },
-    large: {
-      drawback: 'is on the large side for a rocky world',
-      detail: 'At {{size}}, it could be a rocky super-Earth or a small Neptune.',
-      detail_mild: 'At {{size}}, it could be a rocky super-Earth or a world of deep ocean.',
-    },
-    tooLarge: {
-      drawback: 'is likely too large to be rocky',
-      detail: 'At {{size}}, it is more likely a small Neptune than bare rock.',
-      detail_mild: 'At {{size}}, any surface is likely hidden under deep water or thick gas.',
-    },
-    gassy: {
-      drawback: 'is too large to be rocky',
-      detail: 'At {{size}}, it is probably wrapped in deep gas, with no ground to stand on.',
-    },
-    giant: {
-      drawback: 'is far too large to be rocky',
-      detail: 'At {{size}}, it is a gas giant with no solid surface.',
-    },
-    unknown: { drawback: 'has no known size' },
-  },
-  atmosphere: {
-    held: { asset: 'has the gravity to keep an atmosphere' },
-    thin: { drawback: 'may have too little gravity to keep its air' },
-    crushing: { drawback: 'may be heavy enough to hold a crushing atmosphere' },
-    eccentric: { drawback: 'follows a stretched orbit that would swing its climate' },
-  },
-  star: {
-    sunlike: { asset: 'orbits a Sun-like star' },
-    mild: { asset: 'orbits a mild orange star' },
-    redDwarf: { drawback: 'orbits a red dwarf, a kind of star prone to flares' },
-    cool: { drawback: 'orbits a star far cooler than the Sun' },
-    hot: { drawback: 'orbits a harsh star, much hotter than the Sun' },
-    young: { drawback: 'orbits a restless young star, listed as {{age}} old' },
-  },
-  distinction: {
-    veryNear: 'Only {{lightYears}} light-years away, it is one of our nearest neighbours.',
-    twoSuns: 'It circles two stars at once, so it has two suns in its sky.',
-    shortYear: 'A whole year there lasts only {{period}}.',
-    manyPlanets: 'It is one of {{planets}} known planets in its system.',
-    stretchedOrbit:
-      'Its stretched orbit takes it {{swing}} times as far from its star at one end as at the other.',
-    longYear: 'One trip around its star takes about {{period}}, longer than a human life.',
-    near: 'At {{lightYears}} light-years, it is close by the standards of the galaxy.',
-    manyStars: 'Its system has {{stars}} stars, where ours has one.',
-    veryFar: 'At {{lightYears}} light-years, it is among the most distant planets known.',
-    year: 'A year there lasts about {{period}}.',
-    distance: 'It lies {{lightYears}} light-years from Earth.',
+  stars: {
+    pulsar:
+      'It orbits a pulsar, the spinning core of an exploded star, which gives deadly radiation and almost no light.',
+    whiteDwarf:
+      'It orbits a white dwarf, the Earth-sized ember of a dead star, which will only grow dimmer.',
+    hotSubdwarf:
+      'It orbits a hot subdwarf, the bare core of a star that has lost its outer layers, blazing in ultraviolet.',
+    brownDwarf:
+      'It orbits a brown dwarf, a body too light to shine as a star, whose warmth fades with age.',
+    redDwarf: 'It orbits a red dwarf, the smallest and commonest kind of star, prone to flares.',
+    orangeDwarf: 'It orbits an orange dwarf, a star somewhat cooler and longer-lived than the Sun.',
+    sunLike: 'It orbits a star much like the Sun.',
+    hot: 'It orbits a star hotter and shorter-lived than the Sun.',
+    subgiant:
+      'Its star is a subgiant, which has begun to swell with age and is changing the planet’s climate.',
+    giant:
+      'Its star has swollen into a giant near the end of its life, and shines far brighter than it once did.',
   },
   gaps: {
-    two: 'It has no score, because the archive is missing {{first}} and {{second}}.',
-    three: 'It has no score, because the archive is missing {{first}}, {{second}} and {{third}}.',
-    size: 'a measured radius or mass',
-    warmth: 'the planet’s temperature',
-    star: 'its star’s temperature',
-    rule: 'A score needs two of these on record: its size, its warmth and its star’s temperature.',
+    two: 'It has no score, because {{first}} and {{second}}.',
+    three: 'It has no score, because {{first}}, {{second}} and {{third}}.',
+    size: 'its size is not listed',
+    sizeLimit: 'its size is known only as a limit',
+    warmth: 'its warmth is not known',
+    warmthLimit: 'its temperature is known only as a limit',
+    warmthWorkedOut: 'its warmth is only worked out from its orbit',
+    star: 'no temperature is listed for its star',
+    starLimit: 'its star’s temperature is known only as a limit',
+  },
+  ranks: {
+    first: 'it is the {{superlative}} in the catalogue',
+    tied: 'no planet in the catalogue {{comparative}}',
+    behind_one: 'only one planet in the catalogue {{comparative}}',
+    behind_other: 'only {{count}} planets in the catalogue {{comparative}}',
+    earliest: ranking(
+      'Found in {{figure}}, it was among the first: {{place}}.',
+      'earliest find',
+      'dates from an earlier year',
+      'date from an earlier year'
+    ),
+    nearest: ranking('At {{figure}}, {{place}}.', 'nearest planet', 'is nearer', 'are nearer'),
+    farthest: ranking(
+      'At {{figure}}, {{place}}.',
+      'most distant planet',
+      'is farther away',
+      'are farther away'
+    ),
+    hottest: ranking('At {{figure}}, {{place}}.', 'hottest planet', 'is hotter', 'are hotter'),
+    smallest: ranking('By width, {{place}}.', 'smallest planet', 'is smaller', 'are smaller'),
+    largest: ranking('By width, {{place}}.', 'largest planet', 'is larger', 'are larger'),
+    lightest: ranking('By mass, {{place}}.', 'lightest planet', 'is lighter', 'are lighter'),
+    leastDense: ranking(
+      'It is so airy that {{place}}.',
+      'least dense planet',
+      'is less dense',
+      'are less dense'
+    ),
+    shortestYear: ranking(
+      'With a year of {{figure}}, {{place}}.',
+      'quickest to orbit',
+      'orbits in less time',
+      'orbit in less time'
+    ),
+    longestYear: ranking(
+      'With a year of {{figure}}, {{place}}.',
+      'slowest to orbit',
+      'takes longer to orbit',
+      'take longer to orbit'
+    ),
+    mostEccentric: ranking(
+      'It swings in and out like a comet: {{place}}.',
+      'planet with the most stretched orbit',
+      'has a more stretched orbit',
+      'have a more stretched orbit'
+    ),
+  },
+  traits: {
+    twoSuns: 'It circles two stars at once, so it has two suns in its sky.',
+    stretchedOrbit:
+      'Its stretched orbit takes it {{swing}} times as far from its star at one end as at the other.',
+    nakedEye: 'Its star is bright enough to see without a telescope on a dark night.',
+    place:
+      'It is one of its star’s {{count}} known planets, with {{inside}} closer in and {{outside}} farther out.',
+    place_innermost: 'It is the closest in of its star’s {{count}} known planets.',
+    place_outermost: 'It is the farthest out of its star’s {{count}} known planets.',
+    tidallyLocked:
+      'It orbits so close in that it is probably tidally locked, with one side in endless day.',
+    transit: 'It was found by the slight dimming of its star each time it passes in front.',
+    transit_deep:
+      'It was found because it blocks {{percent}}% of its star’s light as it passes in front.',
+    largeStarInSky:
+      'From there, its star looks about {{times}} times as wide as the Sun does from Earth.',
+    wobble: 'It was found by the wobble that its gravity gives its star.',
+    rareMethod_microlensing:
+      'It was found when its gravity briefly magnified a far more distant star, a line-up that will not recur.',
+    rareMethod_imaging: 'It is one of the few planets that a telescope has photographed directly.',
+    rareMethod_astrometry:
+      'It is one of the few planets found by watching a star shift its place in the sky.',
+    rareMethod_pulsarTiming:
+      'It was found by tiny shifts in the timing of its pulsar’s radio beats.',
+    rareMethod_transitTiming:
+      'It was found by its pull on another planet, which crosses their star early or late.',
+    rareMethod_eclipseTiming:
+      'It was found by its pull on a pair of stars, whose eclipses come early or late.',
+    manyStars: 'Its system has {{count}} stars, where ours has one.',
+    nearby:
+      'It is a neighbour by the galaxy’s standards: its star’s light reaches us within a lifetime.',
+    oldLight: 'The light that we see from its star set out about {{years}} years ago.',
+    shortYear: 'It laps its star every {{period}}, about {{laps}} times in one of our years.',
+    year: 'A year there lasts about {{period}}.',
+    weight: 'Standing there, you would feel {{amount}} your weight on Earth.',
+    newbornStar: 'Its star is only about {{age}} old, so the system is still settling down.',
+    oldStar: 'Its star is listed as {{star}} old, against the Sun’s {{sun}}.',
+    found: 'It has been known since {{year}}.',
+    none: 'The archive lists little else about it.',
   },
 }

@@ -7,7 +7,10 @@ const KNOWN_COLUMNS = `pl_name hostname discoverymethod disc_year disc_facility 
   pl_controv_flag tran_flag cb_flag pl_rade pl_radelim pl_radj pl_bmasse pl_bmasselim pl_bmassj
   pl_bmassprov pl_dens pl_eqt pl_insol pl_orbper pl_orbsmax pl_orbeccen pl_orbeccenlim pl_orbincl
   pl_trandep pl_trandur st_teff st_rad st_mass st_met st_age st_spectype st_lum st_logg st_rotp
-  sy_dist sy_snum sy_pnum sy_vmag ra dec`.split(/\s+/)
+  sy_dist sy_snum sy_pnum sy_vmag ra dec pl_denslim pl_eqtlim pl_orbperlim pl_orbsmaxlim
+  pl_orbincllim pl_trandeplim pl_trandurlim st_tefflim st_agelim st_metlim st_logglim st_rotplim`.split(
+  /\s+/
+)
 
 const DRIP_MS = 500
 const FLOOD_CHUNK = ' '.repeat(1e6)

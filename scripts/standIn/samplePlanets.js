@@ -3,7 +3,7 @@
 
 const STAR_COLUMNS = 'st_spectype st_teff st_rad st_mass st_lum st_age sy_dist sy_snum sy_pnum'
 const STARS = `
-  TRAPPIST-1    | M8 V   | 2566  | 0.119 | 0.09 | -3.26 | 7.6   | 12.43 | 1 | 7
+  TRAPPIST-1    | M8 V   | 2566  | 0.119 | 0.09 | -3.26 | 0.5   | 12.43 | 1 | 7
   Proxima Cen   | M5.5 V | 2900  | 0.14  | 0.12 | -2.82 | 4.9   | 1.3   | 3 | 2
   Kepler-442    | K5 V   | 4400  | 0.6   | 0.61 | -0.93 | 2.9   | 366   | 1 | 1
   TOI-700       | M2.5 V | 3460  | 0.42  | 0.42 | -1.64 | 1.5   | 31.1  | 1 | 4
@@ -60,6 +60,7 @@ const PLANETS = {
 }
 
 const MINIMUM_MASS = { pl_bmassprov: 'Msini', tran_flag: 0 }
+const STAR_REMARKS = { 'TRAPPIST-1': { st_agelim: -1 } }
 const REMARKS = {
   'Kepler-62 f': { pl_bmasselim: 1 },
   'Kepler-22 b': { pl_bmasselim: 1, pl_orbeccenlim: 1 },
@@ -96,6 +97,7 @@ export const SAMPLE_ROWS = Object.entries(PLANETS).flatMap(([method, text]) =>
     pl_controv_flag: 0,
     ...figures,
     ...stars[name.slice(0, -2)],
+    ...STAR_REMARKS[name.slice(0, -2)],
     ...REMARKS[name],
   }))
 )

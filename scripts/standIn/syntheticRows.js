@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js'
 
-import { DAYS_PER_YEAR, temperatureUnder } from '../../planet/inputs.js'
+import { temperatureUnder } from '../../planet/inputs.js'
+import { DAYS_PER_YEAR } from '../../planet/solarSystem.js'
 import { seededRandom } from '../../utils/random.js'
 
 const METHODS = [

@@ -1,7 +1,8 @@
 import { planetFromRow } from '../../planet/record.js'
 import { computeFactors } from '../../habitability/factors.js'
 import { SCALES } from '../../habitability/model/features.js'
-import { DAYS_PER_YEAR, resolveInputs, SUN_TEFF_K, temperatureUnder } from '../../planet/inputs.js'
+import { resolveInputs, temperatureUnder } from '../../planet/inputs.js'
+import { DAYS_PER_YEAR, SUN_TEFF_K } from '../../planet/solarSystem.js'
 import { seededRandom } from '../../utils/random.js'
 
 /** How often each column is left out. Gaps are commoner than in the archive, to learn them well. */

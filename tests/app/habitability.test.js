@@ -20,7 +20,7 @@ test('the card gives the total, the class, four bars with their values, insights
     '65% of Earth’s light',
     '92% of Earth’s width',
     '87% of Earth’s escape speed',
-    '2,566 K, 7.6 billion years old',
+    '2,566 K, more than 500 million years old',
   ]) {
     expect(card.getByText(reading)).toBeTruthy()
   }

@@ -1,6 +1,11 @@
 import * as fc from 'fast-check'
 
-import { formatLightYears, formatSignificant, groupDigits } from '../../utils/format.js'
+import {
+  formatLightYears,
+  formatPercent,
+  formatSignificant,
+  groupDigits,
+} from '../../utils/format.js'
 import { holds } from '../support/property.js'
 
 test.each([
@@ -23,10 +28,24 @@ test.each([
   [8.128e-7, '0.000000813'],
   [-1e-9, '−0.000000001'],
   [0, '0'],
+  [1.045, '1.05'],
+  [1.005, '1.01'],
 ])('%d reads as %s', (value, text) => {
   expect(formatSignificant(value)).toBe(text)
 })
 
 test('digits are grouped as in English', () => {
   holds(fc.property(fc.integer(), (n) => groupDigits(n) === n.toLocaleString('en-US')))
+})
+
+test('a ratio and its percentage round the same way', () => {
+  holds(
+    fc.property(fc.integer({ min: 1000, max: 9999 }), (thousandths) => {
+      const ratio = thousandths / 1000
+      const hundredths = Math.floor((thousandths + 5) / 10)
+      expect(formatSignificant(ratio)).toBe(String(hundredths / 100))
+      expect(formatPercent(ratio)).toBe(groupDigits(hundredths))
+    }),
+    2000
+  )
 })

@@ -38,9 +38,10 @@ function importAndShow(reply) {
   const unpack = (pages) => runAtOnce(unpackArchiveFields(pages, built.name.length))
   const table = { ...unpack(list), ...unpack(planets) }
   for (const row of table.name.keys()) {
-    const { planet, score } = detailsAt(table, row)
+    const details = detailsAt(table, row)
+    const { score } = details
     expect(score.total === null || (score.total >= 0 && score.total <= 100)).toBe(true)
-    const shown = [propertySheet(planet, i18n.t), describeResult(planet, score, i18n.t)]
+    const shown = [propertySheet(details, i18n.t), describeResult(details, i18n.t)]
     expect(JSON.stringify(shown)).not.toMatch(/NaN|undefined|Infinity/)
   }
 }

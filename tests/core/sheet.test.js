@@ -1,13 +1,13 @@
-import { planetFromRow } from '../../planet/record.js'
 import { propertySheet } from '../../planet/sheet.js'
 import { i18n } from '../../localization/i18n.js'
+import { detailsOf } from '../support/catalogue.js'
 import { snapshotRows, withSnapshots } from '../support/snapshots.js'
 
 const propertiesOf = (row) =>
-  propertySheet(planetFromRow(row), i18n.t).flatMap(({ properties }) => properties)
+  propertySheet(detailsOf(row), i18n.t).flatMap(({ properties }) => properties)
 
 test('more than 30 labelled properties stand in four groups, all missing for an empty row', () => {
-  const titles = propertySheet(planetFromRow({}), i18n.t).map(({ title }) => title)
+  const titles = propertySheet(detailsOf({}), i18n.t).map(({ title }) => title)
   expect(titles).toEqual(['Planet', 'Orbit', 'Host star', 'Discovery'])
   const properties = propertiesOf({})
   expect(properties.length).toBeGreaterThan(30)
@@ -21,14 +21,29 @@ test.each([
   [{ sy_dist: 12.43 }, 'distanceParsec', '40.5 light-years', null],
   [{ sy_dist: 366 }, 'distanceParsec', '1,194 light-years', null],
   [{ pl_bmasse: 35, pl_bmasselim: 1 }, 'massEarth', '< 35 × Earth', 'upper limit'],
-  [{ pl_bmassj: 0.11, pl_bmasselim: 1 }, 'massJupiter', '< 0.11 × Jupiter', 'upper limit'],
+  [{ pl_bmasse: 35, pl_bmasselim: 1 }, 'massJupiter', '< 0.11 × Jupiter', 'upper limit'],
   [{ pl_rade: 2, pl_radelim: -1 }, 'radiusEarth', '> 2 × Earth', 'lower limit'],
   [{ pl_orbeccen: 0.72, pl_orbeccenlim: 1 }, 'eccentricity', '< 0.72', 'upper limit'],
   [{ pl_bmasse: 3.8, pl_bmassprov: 'Msini' }, 'massEarth', '3.8 × Earth', 'minimum mass'],
   [{ pl_bmasse: 2, pl_bmassprov: 'M-R relationship' }, 'massEarth', '2 × Earth', 'estimate'],
   [{ pl_rade: 1.774, tran_flag: 0 }, 'radiusEarth', '1.77 × Earth', 'estimate'],
   [{ pl_rade: 0.92, tran_flag: 1 }, 'radiusEarth', '0.92 × Earth', null],
-  [{ pl_dens: 5.2, pl_bmasselim: 1 }, 'density', '5.2 g/cm³', 'estimate'],
+  [{ pl_rade: 1.8, discoverymethod: 'Radial Velocity' }, 'radiusEarth', '1.8 × Earth', 'estimate'],
+  [{ pl_rade: 11.209 }, 'radiusJupiter', '1 × Jupiter', null],
+  [{ pl_rade: 1.045 }, 'radiusEarth', '1.05 × Earth', null],
+  [{ pl_orbincl: 90.03 }, 'inclination', '90.03°', null],
+  [{ sy_vmag: 17.02 }, 'magnitude', '17.02', null],
+  [{ pl_dens: 5.2, pl_bmasselim: 1 }, 'density', '< 5.2 g/cm³', 'upper limit'],
+  [{ pl_dens: 0.15, pl_radelim: -1 }, 'density', '< 0.15 g/cm³', 'upper limit'],
+  [{ pl_dens: 23, pl_denslim: -1 }, 'density', '> 23 g/cm³', 'lower limit'],
+  [{ pl_dens: 5.2, pl_bmassprov: 'M-R relationship' }, 'density', '5.2 g/cm³', 'estimate'],
+  [{ pl_rade: 1.1, pl_bmasse: 1036 }, 'massEarth', '1,036 × Earth', 'doubtful'],
+  [{ pl_insol: 0.6, pl_eqt: 521 }, 'eqTempK', '521\u00a0K', 'doubtful'],
+  [{ pl_eqt: 1200, discoverymethod: 'Imaging' }, 'eqTempK', '1,200\u00a0K', 'its own heat'],
+  [{ pl_orbper: 1460, pl_orbperlim: -1 }, 'orbitalPeriodDays', '> 4 years', 'lower limit'],
+  [{ st_age: 0.5, st_agelim: -1 }, 'starAgeGyr', '> 500 million years', 'lower limit'],
+  [{ st_age: 0 }, 'starAgeGyr', '< 10 million years', 'upper limit'],
+  [{ hostname: 'WD 1', st_rad: 0.013 }, 'hostName', 'WD 1', 'white dwarf'],
   [{ pl_bmassprov: 'Msini' }, 'massEarth', null, null],
   [{ st_lum: -3.257 }, 'starLuminosityLog', '0.000553 × Sun', null],
   [{ st_lum: 0 }, 'starLuminosityLog', '1 × Sun', null],

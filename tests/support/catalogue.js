@@ -1,6 +1,8 @@
 import { buildTable } from '../../catalogue/build.js'
+import { detailsAt } from '../../catalogue/details.js'
 import { createList } from '../../catalogue/list.js'
 import { selectRows } from '../../catalogue/search/filters.js'
+import { tableFromRows } from '../../planet/record.js'
 import { runAtOnce } from '../../utils/slices.js'
 
 export const tableOfRows = (rows) => runAtOnce(buildTable(rows))
@@ -11,4 +13,13 @@ export const rowsNamed = (names) => names.map((name) => ({ pl_name: name }))
 export function finderFor(rows) {
   const list = createList(tableOfRows(rows))
   return (query) => selectRows(list, query).map((row) => list.table.name[row])
+}
+
+/** The Details of one archive row, as a catalogue of its own. */
+export const detailsOf = (row) => detailsAt(tableFromRows([{ pl_name: 'Test b', ...row }]), 0)
+
+/** The Details of every row of a catalogue. */
+export function allDetailsOf(rows) {
+  const table = tableFromRows(rows)
+  return rows.map((_, row) => detailsAt(table, row))
 }

@@ -74,6 +74,22 @@ describe('estimates', () => {
     expect(inputsOf({ pl_rade: 1.3, pl_radelim: -1 }).radius).toBeNull()
   })
 
+  test('a mass guessed from a radius respects a limit on the mass', () => {
+    expect(inputsOf({ pl_rade: 2.1, pl_bmasse: 9.1, pl_bmasselim: 1 }).mass).toBe(9.1)
+    expect(inputsOf({ pl_rade: 1, pl_bmasse: 35, pl_bmasselim: 1 }).mass).toBe(1)
+    expect(inputsOf({ pl_rade: 1, pl_bmasse: 2, pl_bmasselim: -1 }).mass).toBe(2)
+  })
+
+  test('a limit is not scored as a measurement', () => {
+    const star = { st_lum: 0, st_mass: 1, st_teff: 5772 }
+    expect(inputsOf({ ...star, pl_orbper: 400, pl_orbperlim: -1 }).starlight).toBeNull()
+    expect(inputsOf({ ...star, pl_orbsmax: 1, pl_orbsmaxlim: -1 }).starlight).toBeNull()
+    expect(scoreOf({ pl_eqt: 255, pl_eqtlim: 1 }).temperatureScore).toBeNull()
+    expect(scoreOf({ ...star, st_tefflim: 1 }).stellarScore).toBeNull()
+    expect(scoreOf({ ...star, st_age: 0.5, st_agelim: -1 }).stellarScore).toBe(1)
+    expect(scoreOf({ ...star, st_age: 0.5, st_agelim: 1 }).stellarScore).toBe(0.8)
+  })
+
   test('insolation comes from the star and the orbit, by Kepler’s law where needed', () => {
     const star = { st_rad: 2, st_teff: 5772, st_mass: 2 }
     expect(inputsOf({ st_lum: -2, pl_orbsmax: 0.2 }).insolation).toBeCloseTo(0.25)
@@ -141,7 +157,7 @@ describe('the habitable zone', () => {
   })
 
   test('places planets from the star outwards', () => {
-    const places = [1.91, 1.4, 1, 0.34, 0.3].map((light) => placeInZone(light, habitableZone(null)))
+    const places = [1.91, 1.4, 1, 0.34, 0.3].map((light) => placeInZone(light, null))
     expect(places).toEqual(['tooWarm', 'warmEdge', 'inZone', 'coldEdge', 'tooCold'])
   })
 })

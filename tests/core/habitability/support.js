@@ -6,6 +6,7 @@ import { resolveInputs } from '../../../planet/inputs.js'
 import { describeResult } from '../../../habitability/result.js'
 import { scoreInputs } from '../../../habitability/score.js'
 import { i18n } from '../../../localization/i18n.js'
+import { detailsOf } from '../../support/catalogue.js'
 
 const SUN = { st_teff: 5772, st_rad: 1, st_mass: 1, st_lum: 0, st_age: 4.6 }
 const sunPlanet = (pl_rade, pl_bmasse, pl_insol, pl_orbeccen) => ({
@@ -22,8 +23,8 @@ export const JUPITER = sunPlanet(11.2, 318, 0.037, 0.049)
 
 export const inputsOf = (row) => resolveInputs(planetFromRow(row))
 export const scoreOf = (row) => scoreInputs(inputsOf(row))
-export const resultOf = (row) => describeResult(planetFromRow(row), scoreOf(row), i18n.t)
-export const explanationOf = (row) => explainScore(planetFromRow(row), scoreOf(row), i18n.t)
+export const resultOf = (row) => describeResult(detailsOf(row), i18n.t)
+export const explanationOf = (row) => explainScore(detailsOf(row), i18n.t)
 
 /** Evenly spread on a log scale. fast-check's own doubles crowd at the ends of a range. */
 export const logBetween = (low, high) =>

@@ -1,0 +1,16 @@
+import { describeVisual } from '../globe/visual.js'
+import { scoreInputs } from '../habitability/score.js'
+import { resolveInputs } from '../planet/inputs.js'
+import { portraitOf } from '../planet/portrait.js'
+
+/**
+ * What the app makes of a Planet. The list's columns and the planet's page both come from this.
+ * @typedef {{ planet, inputs, portrait, score, visual }} Assessment
+ */
+export function assessPlanet(planet) {
+  const inputs = resolveInputs(planet)
+  const portrait = portraitOf(planet, inputs)
+  const score = scoreInputs(inputs)
+  const visual = describeVisual(planet.name, inputs, score.atmosphereScore)
+  return { planet, inputs, portrait, score, visual }
+}

@@ -1,0 +1,113 @@
+// What can be said of a planet beside its score. Each trait takes its Details, and gives the values
+// for `insights:traits.<name>`, or something false where it does not apply.
+import { orbitAu } from '../../planet/inputs.js'
+import { hasDeadStar, hasGround } from '../../planet/portrait.js'
+import { DAYS_PER_YEAR, SUN_AGE_GYR } from '../../planet/solarSystem.js'
+import { formatForSentence, wordAge, wordAmount, wordPeriod } from '../../planet/wording.js'
+import { formatRoughly, formatSignificant } from '../../utils/format.js'
+
+const NAKED_EYE_MAGNITUDE = 5.5
+const VERY_ECCENTRIC = 0.6
+const CROWDED_SYSTEM = 6
+
+/** Days within which tides lock a planet's spin. A red dwarf's planets lie much closer for theirs. */
+const LOCKED_WITHIN = { anyStar: 10, redDwarf: 40 }
+const ROUND_ORBIT = 0.1
+
+/** In billions of years. Ages between these are too loosely known to tell from the Sun's. */
+const STAR_AGE = { newborn: 0.1, old: 8, universe: 13.8 }
+
+/** Nearer light is no older than the reader's grandparents. */
+const OLD_LIGHT_YEARS = 100
+const NEARBY_LIGHT_YEARS = 50
+
+const METHODS = {
+  Microlensing: 'microlensing',
+  Imaging: 'imaging',
+  Astrometry: 'astrometry',
+  'Pulsar Timing': 'pulsarTiming',
+  'Transit Timing Variations': 'transitTiming',
+  'Eclipse Timing Variations': 'eclipseTiming',
+}
+
+const measured = (figure) => (figure?.mark === null ? figure.value : null)
+
+function placeInSystem({ planet, system: { planets, isOrdered } }) {
+  const count = planets.length
+  // Where the archive counts more, some planets are missing here or belong to a second star.
+  if (count < 2 || !isOrdered || (planet.numPlanets ?? count) !== count) return null
+  const inside = planets.findIndex((other) => other.planet === planet)
+  const outside = count - 1 - inside
+  const context = inside === 0 ? 'innermost' : outside === 0 ? 'outermost' : undefined
+  return { count, inside, outside, context }
+}
+
+function tidallyLocked({ planet, inputs, portrait, figures }) {
+  const days = measured(figures.period)
+  const within = LOCKED_WITHIN[portrait.star] ?? LOCKED_WITHIN.anyStar
+  const isDisturbed = inputs.eccentricity > ROUND_ORBIT || planet.extra.circumbinary === 1
+  const isNewborn = inputs.starAgeGyr !== null && inputs.starAgeGyr < STAR_AGE.newborn
+  return days !== null && days < within && !isDisturbed && !isNewborn && {}
+}
+
+function transit({ planet: { discoveryMethod, extra } }) {
+  if (discoveryMethod !== 'Transit') return null
+  if (extra.transitDepth === null || extra.transitDepthLimit) return {}
+  return { percent: formatSignificant(extra.transitDepth, 2), context: 'deep' }
+}
+
+function largeStarInSky({ planet, portrait }) {
+  const distance = orbitAu(planet)
+  if (distance === null || planet.starRadiusSun === null || hasDeadStar(portrait)) return null
+  const times = planet.starRadiusSun / distance
+  // Nearer than a few of its own radii, a star no longer looks wider in step with its closeness.
+  return times >= 2 && times < 70 && { times: formatRoughly(times) }
+}
+
+/** The most striking first. */
+export const RARE_TRAITS = {
+  twoSuns: ({ planet }) => planet.extra.circumbinary === 1 && {},
+  stretchedOrbit({ figures }) {
+    const e = measured(figures.eccentricity)
+    return e > VERY_ECCENTRIC && e < 1 && { swing: formatRoughly((1 + e) / (1 - e)) }
+  },
+  nakedEye: ({ planet }) => (planet.extra.magnitude ?? Infinity) < NAKED_EYE_MAGNITUDE && {},
+  place: (details) => details.system.planets.length >= CROWDED_SYSTEM && placeInSystem(details),
+}
+
+export const COMMON_TRAITS = {
+  place: placeInSystem,
+  tidallyLocked,
+  transit,
+  largeStarInSky,
+  wobble: ({ planet }) => planet.discoveryMethod === 'Radial Velocity' && {},
+  rareMethod: ({ planet }) =>
+    Object.hasOwn(METHODS, planet.discoveryMethod) && { context: METHODS[planet.discoveryMethod] },
+  manyStars: ({ planet }) => planet.numStars > 1 && { count: planet.numStars },
+  nearby: ({ planet }) => (planet.distanceLy ?? Infinity) < NEARBY_LIGHT_YEARS && {},
+  oldLight: ({ planet: { distanceLy } }) =>
+    distanceLy > OLD_LIGHT_YEARS && { years: formatRoughly(distanceLy) },
+  shortYear({ figures }, t) {
+    const days = measured(figures.period)
+    if (days === null || days > DAYS_PER_YEAR / 10) return null
+    const period = wordPeriod(days, t, formatForSentence)
+    return { period, laps: formatRoughly(DAYS_PER_YEAR / days) }
+  },
+  year({ figures }, t) {
+    const days = measured(figures.period)
+    return days > DAYS_PER_YEAR / 10 && { period: wordPeriod(days, t, formatForSentence) }
+  },
+  weight: ({ portrait, figures: { gravity } }, t) =>
+    hasGround(portrait) && measured(gravity) !== null && { amount: wordAmount(gravity, t) },
+  newbornStar({ figures }, t) {
+    const age = measured(figures.starAge)
+    return age !== null && age < STAR_AGE.newborn && { age: wordAge(age, t, formatForSentence) }
+  },
+  oldStar({ figures }, t) {
+    const age = measured(figures.starAge)
+    const [star, sun] = [age, SUN_AGE_GYR].map((one) => wordAge(one ?? 0, t, formatForSentence))
+    return age > STAR_AGE.old && age < STAR_AGE.universe && { star, sun }
+  },
+  found: ({ planet: { discoveryYear: year, discoveryFacility: facility } }) =>
+    year !== null && facility === null && { year },
+}

@@ -1,0 +1,28 @@
+// The lines between kinds of planet. The portrait, the factors and the visual types share them.
+
+/** In Earth radii. */
+export const RADIUS = {
+  /** Most planets up to here are rock. */
+  rocky: 1.6,
+  /** Rock and gas are equally likely: half way from `rocky` to `gassy`. */
+  subNeptune: 2.05,
+  /** No planet this wide has a surface like Earth's. */
+  gassy: 2.5,
+  neptune: 3.5,
+  giant: 6,
+  jupiterLike: 8,
+}
+
+/** In Earth masses. A planet this heavy is a giant, unless a measured radius says otherwise. */
+export const GIANT_MASS = 50
+
+/** Equilibrium temperatures, in kelvin. */
+export const KELVIN = {
+  /** No atmosphere could thaw water at or below this. */
+  frozen: 150,
+  scorched: 400,
+  /** The point under the star is 1.4 times as hot, and rock melts there. */
+  molten: 1000,
+  /** Molecules come apart on the day side. */
+  ultraHot: 2200,
+}
