@@ -51,6 +51,11 @@ export default {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 180, backgroundColor: colors.space },
     ],
+    // Built with Xcode 27, an app without the scene life cycle stops at launch on iOS 27.
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: false }, ios: { enableSceneSupport: true } },
+    ],
     './plugins/withPrivateAndroid.cjs',
     './plugins/withStorageRoom.cjs',
   ],

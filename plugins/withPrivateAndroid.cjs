@@ -22,14 +22,12 @@ async function writeRules(mod) {
   return mod
 }
 
-function restrictApplication(mod) {
-  Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {
-    'android:usesCleartextTraffic': 'false',
-    'android:dataExtractionRules': '@xml/no_copies',
-  })
+function applyRules(mod) {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults)
+  application.$['android:dataExtractionRules'] = '@xml/no_copies'
   return mod
 }
 
-/** No cleartext traffic, and no copy of the app's data off the phone. */
+/** No copy of the app's data leaves the phone. */
 module.exports = (config) =>
-  withAndroidManifest(withDangerousMod(config, ['android', writeRules]), restrictApplication)
+  withAndroidManifest(withDangerousMod(config, ['android', writeRules]), applyRules)

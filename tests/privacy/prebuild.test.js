@@ -72,6 +72,17 @@ describe('Android', () => {
 describe('iOS', () => {
   const privacy = () => readPlist('ios/Exoplanets/PrivacyInfo.xcprivacy')
 
+  test('starts in a scene, as iOS 27 requires', () => {
+    const { UIApplicationSceneManifest: scenes } = readPlist('ios/Exoplanets/Info.plist')
+    expect(scenes.UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ])
+    // That class stops the app unless it can get the factory, and starts React Native itself.
+    const appDelegate = read('ios/Exoplanets/AppDelegate.swift')
+    expect(appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider {')
+    expect(appDelegate).not.toContain('startReactNative')
+  })
+
   test('declares no tracking and no collected data', () => {
     expect(privacy()).toMatchObject({
       NSPrivacyTracking: false,
