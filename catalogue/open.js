@@ -19,18 +19,24 @@ import {
  * @property {object} table Every column: the archive's fields and the derived ones
  */
 
-async function rebuild(store, meta, planets) {
-  const table = await runInSlices(deriveTable(planets)).catch((cause) => {
+async function rebuild(store, meta, planets, onList) {
+  let table
+  try {
+    // Nothing is on screen yet, so there is no frame to make way for.
+    table = runAtOnce(deriveTable(planets))
+  } catch (cause) {
     throw new CatalogueError('scoring', { cause })
-  })
+  }
+  const catalogue = { meta, list: createList(table), table }
+  await onList?.(catalogue)
   // Without room to store the new cache it is still shown, and worked out again next time.
   await writeTable(store, table, meta).catch(() => {})
-  return { meta, list: createList(table), table }
+  return catalogue
 }
 
 /**
- * Opens the stored catalogue, or gives null if there is none. Where the cache is good, `onList`
- * gets the metadata and the list early, and the rest is read once its promise has settled.
+ * Opens the stored catalogue, or gives null if there is none. `onList` gets the metadata and the
+ * list as soon as they are ready, and the rest of the work waits for the promise that it returns.
  * @returns {Promise<Catalogue | null>}
  */
 export async function openCatalogue(store, onList) {
@@ -41,14 +47,19 @@ export async function openCatalogue(store, onList) {
 
   const [listed, cache] = await Promise.all([
     readArchiveFields(store, stored, 'list', runAtOnce),
-    readCache(store, stored, runAtOnce),
+    readCache(store, stored),
   ])
-  const canList = cache !== null && LISTED_FIELDS.every((field) => field in listed)
-  const list = canList ? createList({ ...listed, ...cache }) : null
-  if (list) await onList?.({ meta, list })
+  async function readPlanets(run) {
+    const unlisted = await readArchiveFields(store, stored, 'planets', run)
+    return withNewFields({ ...unlisted, ...listed })
+  }
+  if (cache === null || !LISTED_FIELDS.every((field) => field in listed)) {
+    return rebuild(store, meta, await readPlanets(runAtOnce), onList)
+  }
 
-  const unlisted = await readArchiveFields(store, stored, 'planets', runInSlices)
-  const planets = withNewFields({ ...unlisted, ...listed })
+  const list = createList({ ...listed, ...cache })
+  await onList?.({ meta, list })
+  const table = { ...(await readPlanets(runInSlices)), ...cache }
   await sweep(store)
-  return list ? { meta, list, table: { ...planets, ...cache } } : rebuild(store, meta, planets)
+  return { meta, list, table }
 }

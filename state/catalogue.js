@@ -36,8 +36,8 @@ const open = (onList) =>
   inTurn(() => openCatalogue(AsyncStorage, onList).then(show, (error) => show(null, error)))
 
 export const openStoredCatalogue = () =>
-  open((listOnly) => {
-    show(listOnly)
+  open((catalogue) => {
+    show(catalogue)
     return afterPaint()
   })
 

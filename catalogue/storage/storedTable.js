@@ -1,5 +1,5 @@
 import { COLUMNS } from '../../planet/columns.js'
-import { runInSlices } from '../../utils/slices.js'
+import { runAtOnce, runInSlices } from '../../utils/slices.js'
 import { CatalogueError } from '../CatalogueError.js'
 import { checksumOf } from './checksum.js'
 import { CACHE_VERSION } from './columnGroups.js'
@@ -38,11 +38,11 @@ export function withNewFields(table) {
 }
 
 /** The derived columns, or null unless they are exactly as this release would store them. */
-export async function readCache(store, meta, run) {
+export async function readCache(store, meta) {
   if (meta.cacheVersion !== CACHE_VERSION) return null
   const texts = await readPages(store, meta, 'cache').catch(() => null)
   const isIntact = texts?.every((text, page) => checksumOf(text) === meta.cacheChecksums?.[page])
-  return isIntact ? run(unpackCache(texts, meta.planetCount)) : null
+  return isIntact ? runAtOnce(unpackCache(texts, meta.planetCount)) : null
 }
 
 /** Stores the whole table with its CatalogueMeta. `options` are those of `writeCatalogue`. */
