@@ -10,8 +10,8 @@ const TIME_LIMIT_MS = 60_000
 // The archive sends no Content-Length, so progress runs against a reply's usual size.
 const USUAL_BYTES = 7e6
 
-/** Downloads the archive's rows. `onProgress` hears a share from 0 to 1. */
-export async function fetchCatalogue(address, onProgress) {
+/** Downloads the text of the archive's reply. `onProgress` hears a share from 0 to 1. */
+export async function fetchReply(address, onProgress) {
   const controller = new AbortController()
   let stoppedFor = null
   const stop = (reason) => {
@@ -24,32 +24,33 @@ export async function fetchCatalogue(address, onProgress) {
   const reply = await axios
     .get(address, {
       params: { query: QUERY, format: 'json' },
-      adapter: 'xhr',
+      // The second is Node's, for the archive check.
+      adapter: ['xhr', 'http'],
       responseType: 'text',
+      validateStatus: null,
       timeout: TIME_LIMIT_MS,
       transitional: { clarifyTimeoutError: true },
       signal: controller.signal,
       // React Native sends and keeps cookies unless told not to.
       withCredentials: false,
       withXSRFToken: false,
-      onDownloadProgress: ({ event, total }) => {
-        // Android's count of bytes stays at 0 to the end, so this goes by the text itself.
-        const loaded = event.target.responseText.length
-        if (Math.max(loaded, total ?? 0) > MOST_BYTES) stop('tooLarge')
-        else onProgress(Math.min(1, loaded / (total || USUAL_BYTES)))
+      onDownloadProgress: ({ event, loaded, total }) => {
+        // On Android `loaded` stays at 0 to the end, and only the text shows what has come.
+        const received = event.target?.responseText.length ?? loaded
+        if (Math.max(received, total ?? 0) > MOST_BYTES) stop('tooLarge')
+        else onProgress?.(Math.min(1, received / (total || USUAL_BYTES)))
       },
     })
     .catch((cause) => {
-      const status = cause.response?.status
-      throw new CatalogueError(stoppedFor ?? reasonFor(cause), { status, cause })
+      const reason = cause.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable'
+      throw new CatalogueError(stoppedFor ?? reason, { cause })
     })
     .finally(() => clearTimeout(deadline))
 
   if (reply.status !== 200) throw new CatalogueError('refused', { status: reply.status })
-  return parseReply(reply.data)
+  return reply.data
 }
 
-function reasonFor(error) {
-  if (error.response) return 'refused'
-  return error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable'
-}
+/** Downloads the archive's rows. */
+export const fetchCatalogue = (address, onProgress) =>
+  fetchReply(address, onProgress).then(parseReply)

@@ -18,6 +18,5 @@ export const WRONG_REPLIES = {
   captivePortal: () => ({ status: 200, type: 'text/html', body: page('Sign in to Wi-Fi') }),
   cutOff: (body) => ({ status: 200, body: body.slice(0, body.length / 2) }),
   empty: () => ({ status: 200, body: '[]' }),
-  fewRows: (body) => ({ status: 200, body: JSON.stringify(JSON.parse(body).slice(0, 3)) }),
   namesOnly: (body) => ({ status: 200, body: JSON.stringify(JSON.parse(body), ['pl_name']) }),
 }

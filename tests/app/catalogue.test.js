@@ -106,7 +106,7 @@ describe('refresh', () => {
     ['a captive portal', () => (archive.failure = 'captivePortal'), /sign-in page/],
     ['a cut-off body', () => (archive.failure = 'cutOff'), /cut off/],
     ['no rows', () => (archive.failure = 'empty'), /no planets/],
-    ['three rows', () => (archive.failure = 'fewRows'), /far fewer planets/],
+    ['three rows', () => (archive.rows = SAMPLE_ROWS.slice(0, 3)), /far fewer planets/],
     ['names only', () => (archive.failure = 'namesOnly'), /lacked the figures/],
     ['a failed write', () => storage.failAfter(2), /could not be stored/],
   ])('acceptance 11: with %s, the old catalogue and date stay', async (_, arrange, cause) => {
