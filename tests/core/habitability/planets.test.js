@@ -64,14 +64,14 @@ function checkNamedPlanets(loadRows) {
 
   test('TRAPPIST-1 e scores 80 or more, in everyday terms', () => {
     expect(named('TRAPPIST-1 e').total).toBeGreaterThanOrEqual(80)
-    expect(named('TRAPPIST-1 e').insights.join(' ')).toContain('gets 65% of the light Earth does')
+    expect(named('TRAPPIST-1 e').insights.join(' ')).toContain('65% of the light Earth gets')
   })
 
   test.each(['Kepler-22 b', 'K2-18 b'])('%s is not habitable, and says why', (name) => {
     const { habitable, insights } = named(name)
     expect(habitable).toBe(false)
     expect(insights[0]).toBe(
-      'Sits in its star’s habitable zone but is likely too large to be rocky.'
+      'This is a temperate sub-Neptune: it sits in its star’s habitable zone but is likely too large to be rocky.'
     )
   })
 
