@@ -7,7 +7,8 @@ export async function runCommand(command) {
     await command()
   } catch (error) {
     const message = error.reason ? describeFailure(error, i18n.t) : error.message
-    console.error(error.cause?.message ? `${message} (${error.cause.message})` : message)
+    const detail = error.cause?.message?.replace(/\s+/g, ' ')
+    console.error(detail ? `${message} (${detail})` : message)
     process.exitCode = 1
   }
 }
