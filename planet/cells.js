@@ -18,17 +18,17 @@ export const readName = (cell) => readText(cell)?.replace(/\s{2,}|[^\S ]/g, ' ')
 
 const numberInText = (cell) => (DECIMAL.test(readText(cell) ?? '') ? Number(cell) : NaN)
 
+function wrongType(cell) {
+  throw new Error(`A stored cell has the wrong type: ${typeof cell}`)
+}
+
 const texts = (read) => ({
   read: (rows, column) => rows.map((row) => read(row[column])),
-  restore(cells) {
-    for (let row = 0, end = cells.length; row < end; row++) {
-      if (typeof cells[row] !== 'string' && cells[row] !== null) throw new Error('Not text')
-    }
-    return cells
-  },
+  restore: (cells) =>
+    cells.map((cell) => (typeof cell === 'string' || cell === null ? cell : wrongType(cell))),
 })
 
-// The range is tested in place in both loops: without a JIT, a call for each cell doubles the time.
+// The range is tested in place in both: without a JIT, one more call a cell doubles the time.
 const numbers = (lowest, highest, { isWhole = false } = {}) => ({
   read: (rows, column) =>
     rows.map((row) => {
@@ -39,15 +39,11 @@ const numbers = (lowest, highest, { isWhole = false } = {}) => ({
       }
       return cell >= lowest && cell <= highest && (!isWhole || cell % 1 === 0) ? cell : null
     }),
-  restore(cells) {
-    for (let row = 0, end = cells.length; row < end; row++) {
-      const cell = cells[row]
-      if (cell === null) continue
-      if (typeof cell !== 'number') throw new Error('Not a number')
-      if (cell < lowest || cell > highest || (isWhole && cell % 1 !== 0)) cells[row] = null
-    }
-    return cells
-  },
+  restore: (cells) =>
+    cells.map((cell) => {
+      if (typeof cell !== 'number') return cell === null ? null : wrongType(cell)
+      return cell >= lowest && cell <= highest && (!isWhole || cell % 1 === 0) ? cell : null
+    }),
 })
 
 /**

@@ -5,7 +5,7 @@ import range from 'lodash/range.js'
 
 import { MOST_ROWS } from '../archive/reply.js'
 import { CatalogueError } from '../CatalogueError.js'
-import { FORMAT, pageCount } from './pages.js'
+import { FORMAT, isKnownFormat, pageCount } from './pages.js'
 
 const META_KEY = 'exoplanets:meta'
 const PAGE_KEY = /^exoplanets:catalogue:(\d+):/
@@ -22,7 +22,7 @@ export async function readMeta(store) {
   if (text === null) return null
   const meta = JSON.parse(text)
   const isWhole =
-    meta.format === FORMAT &&
+    isKnownFormat(meta.format) &&
     Number.isInteger(meta.generation) &&
     Number.isInteger(meta.planetCount) &&
     meta.planetCount > 0 &&

@@ -2,31 +2,17 @@ import { CELL_KINDS } from '../../planet/cells.js'
 import { COLUMNS } from '../../planet/columns.js'
 import { joinPages } from '../table.js'
 import { COLUMN_GROUPS } from './columnGroups.js'
+import { packColumn, unpackColumn } from './packedColumns.js'
 
-export const FORMAT = 1
+export const FORMAT = 2
+
+/** Format 2 only adds to the ways a column is packed, so one reader serves both. */
+export const isKnownFormat = (format) => format === 1 || format === FORMAT
 
 // Keeps each stored value far below the 2 MB that Android can read back, however long the table.
 const ROWS_PER_PAGE = 500
 
 export const pageCount = (rowCount) => Math.ceil(rowCount / ROWS_PER_PAGE)
-
-/** Text that repeats is written once, and each row points to it. */
-function packColumn(cells) {
-  if (typeof cells.find((cell) => cell !== null) === 'number') return cells
-  const values = [...new Set(cells)]
-  if (values.length * 2 > cells.length) return cells
-  const codeOf = new Map(values.map((value, code) => [value, code]))
-  return { values, codes: cells.map((cell) => codeOf.get(cell)) }
-}
-
-function unpackColumn(column, restore) {
-  if (Array.isArray(column)) return restore(column)
-  const values = restore(column.values)
-  const { codes } = column
-  for (let row = 0, end = codes.length; row < end; row++) codes[row] = values[codes[row] | 0]
-  if (codes.includes(undefined)) throw new Error('Unknown code')
-  return codes
-}
 
 /** A table as strings: for each group of columns, its pages. */
 export function* packTable(table) {
@@ -50,11 +36,11 @@ function* unpackPages(texts, rowCount, restorers) {
   const pages = []
   for (const text of texts) {
     const { format, columns } = JSON.parse(text)
-    if (format !== FORMAT) throw new Error(`Unknown format: ${format}`)
+    if (!isKnownFormat(format)) throw new Error(`Unknown format: ${format}`)
     const page = {}
     const length = Math.min(ROWS_PER_PAGE, rowCount - pages.length * ROWS_PER_PAGE)
     for (const [field, restore] of restorers.filter(([field]) => field in columns)) {
-      page[field] = unpackColumn(columns[field], restore)
+      page[field] = unpackColumn(columns[field], length, restore)
       if (page[field].length !== length) throw new Error(`Wrong length: ${field}`)
     }
     if (pages.length > 0 && `${Object.keys(page)}` !== `${Object.keys(pages[0])}`) {

@@ -31,7 +31,7 @@ function expectShowable({ meta, list, table }, whole) {
   expect(summaries.flatMap(Object.values).filter((value) => !isPlain(value))).toEqual([])
   expect(selectRows(list, { search: summaries[0].name })).toContain(rows[0])
   const changed = rows.filter((row) => !isEqual(planetAt(table, row), planetAt(whole, row)))
-  const sheets = changed.map((row) => propertySheet(detailsAt(table, row).planet, i18n.t))
+  const sheets = changed.map((row) => propertySheet(detailsAt(table, row), i18n.t))
   const shown = JSON.stringify([calendarDate(meta.fetchedAt, i18n.t), sheets])
   expect(shown).not.toMatch(/NaN|undefined|Infinity|Invalid|\[object/)
 }

@@ -70,9 +70,9 @@ test('full storage keeps the old catalogue, and gives the room back', async () =
 test.each([
   ['missing', () => ''],
   ['cut short', (text) => text.slice(0, -9)],
-  ['other JSON', () => '{"format":1,"columns":{}}'],
+  ['other JSON', () => '{"format":2,"columns":{}}'],
   ['garbled', (text) => text.replace('{', '[')],
-  ['of a later format', (text) => text.replace('"format":1', '"format":2')],
+  ['of a later format', (text) => text.replace('"format":2', '"format":3')],
 ])('archive fields that are %s are reported, and a download mends them', async (_, damage) => {
   const whole = (await installed()).store.entries()
   for (const [key, text] of whole.filter(([key]) => !/:(saved|cache):/.test(key))) {
