@@ -8,6 +8,7 @@ const UNTRANSPILED = [
   'nativewind',
   'three',
   'axios',
+  'leven',
   'standard-navigation',
 ]
 

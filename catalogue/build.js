@@ -39,8 +39,7 @@ export function* deriveTable(planets) {
   const table = { ...planets, ...assessed }
   for (const [field, derive] of Object.entries(INDEX_COLUMNS)) {
     yield 1
-    const column = derive(table)
-    table[field] = Array.isArray(column) ? column : yield* column
+    table[field] = derive(table)
   }
   return omit(table, Object.keys(WORKING_COLUMNS))
 }

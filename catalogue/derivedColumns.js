@@ -1,8 +1,6 @@
 // What the list needs beyond the archive's own fields. These columns are stored as a cache, which
 // is worked out again from those fields when it is outdated or unreadable. To add one, add a line.
-import { inBatches } from '../utils/slices.js'
-import { searchKeysOf } from './search/names.js'
-import { orderBy } from './search/sorts.js'
+import { ORDER_COLUMNS } from './search/sorts.js'
 
 /** Raise this when the values in a column change. A new or renamed column needs no raise. */
 export const CACHE_REVISION = 2
@@ -20,13 +18,5 @@ export const WORKING_COLUMNS = {
   unroundedScore: ({ score }) => score.output,
 }
 
-/**
- * Columns that take the whole table, with the columns above, to work out. Each gives an array as
- * long as the table or, if that takes over a few milliseconds, a generator of one (utils/slices.js).
- */
-export const INDEX_COLUMNS = {
-  searchKey: (table) => inBatches(table.name, searchKeysOf),
-  byScore: (table) => orderBy(table.unroundedScore, -1),
-  byDistance: (table) => orderBy(table.distanceParsec, 1),
-  byYear: (table) => orderBy(table.discoveryYear, -1),
-}
+/** Columns that take the whole table, with the columns above, to work out. */
+export const INDEX_COLUMNS = ORDER_COLUMNS

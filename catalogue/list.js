@@ -1,8 +1,9 @@
+import once from 'lodash/once.js'
 import range from 'lodash/range.js'
 
 import { toLightYears } from '../planet/record.js'
 import { ROW_COLUMNS } from './derivedColumns.js'
-import { indexNames } from './search/names.js'
+import { indexNames } from './search/nameIndex.js'
 import { recordAt } from './table.js'
 
 /** The archive's fields that the list has from launch. To give it another, add a line. */
@@ -31,7 +32,8 @@ export function createList(table) {
   return {
     table,
     byName: range(table.name.length),
-    names: indexNames(table),
+    // Built when the search is first used, so that launch does not pay for it.
+    nameIndex: once(() => indexNames(table)),
     methods: methodsByCount(table.discoveryMethod),
   }
 }

@@ -1,10 +1,12 @@
 import debounce from 'lodash/debounce'
 import { create } from 'zustand'
 
-const UNFILTERED = { typed: '', search: '', methods: [], habitableOnly: false }
+import { useCatalogue } from './catalogue.js'
+
+const UNFILTERED = { methods: [], habitableOnly: false }
 
 /** Kept for the session and never stored. `search` follows `typed` after a pause in typing. */
-export const useFilters = create(() => ({ ...UNFILTERED, chosenSort: null }))
+export const useFilters = create(() => ({ typed: '', search: '', ...UNFILTERED, chosenSort: null }))
 
 /** Until a sort is chosen, browsing leads with the best scores and a search is in name order. */
 export const sortOf = ({ chosenSort, search }) => chosenSort ?? (search.trim() ? 'name' : 'score')
@@ -18,9 +20,16 @@ export function typeSearch(typed) {
 
 export const searchNow = () => searchSoon.flush()
 
-export function clearSearch() {
-  typeSearch('')
+export function searchFor(text) {
+  typeSearch(text)
   searchNow()
+}
+
+export const clearSearch = () => searchFor('')
+
+/** Builds the index of names while the keyboard opens, so that the first search need not. */
+export function prepareSearch() {
+  useCatalogue.getState().list.nameIndex()
 }
 
 export function toggleMethod(method) {
@@ -35,7 +44,5 @@ export function toggleHabitableOnly() {
 
 export const sortBy = (chosenSort) => useFilters.setState({ chosenSort })
 
-export function clearFilters() {
-  searchSoon.cancel()
-  useFilters.setState(UNFILTERED)
-}
+/** Turns off the method chips and the toggle. The search text stays. */
+export const clearFilters = () => useFilters.setState(UNFILTERED)

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { detailsAt } from '../catalogue/details.js'
 import { rowOf, summaryAt } from '../catalogue/list.js'
-import { selectRows } from '../catalogue/search/filters.js'
+import { selectPlanets } from '../catalogue/search/select.js'
 import { useCatalogue } from './catalogue.js'
 import { sortOf, useFilters } from './filters.js'
 
@@ -15,12 +15,11 @@ function pickQuery(filters) {
 export const useCatalogueMeta = () => useCatalogue((state) => state.meta)
 export const useMethods = () => useCatalogue((state) => state.list.methods)
 
-/** The rows that pass the session's query. */
+/** What the session's query selects, as `selectPlanets` gives it, with the list and the query. */
 export function useSelection() {
   const list = useCatalogue((state) => state.list)
   const query = useFilters(useShallow(pickQuery))
-  const rows = useMemo(() => selectRows(list, query), [list, query])
-  return { list, query, rows }
+  return useMemo(() => ({ list, query, ...selectPlanets(list, query) }), [list, query])
 }
 
 function useRow(name) {

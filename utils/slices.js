@@ -26,15 +26,12 @@ export function runAtOnce(work) {
   }
 }
 
-/** Converts `items` a batch at a time, as work that can be sliced. It reports no progress. */
-export function* inBatches(items, convertBatch) {
+/** Like `items.map`, as work that can be sliced. It reports no progress. */
+export function* mapInSteps(items, convert) {
   const batches = []
   for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
-    batches.push(convertBatch(items.slice(start, start + ITEMS_PER_STEP)))
+    batches.push(items.slice(start, start + ITEMS_PER_STEP).map(convert))
     yield 0
   }
   return [].concat(...batches)
 }
-
-/** Like `items.map`, as work that can be sliced. */
-export const mapInSteps = (items, convert) => inBatches(items, (batch) => batch.map(convert))

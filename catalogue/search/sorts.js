@@ -1,5 +1,30 @@
 import { mapInSteps } from '../../utils/slices.js'
 
+/**
+ * Every sort: a field of the table, and whether it rises (1) or falls (-1). The table itself is in
+ * name order. A new entry needs only its label, in `explore.sorts` of localization/en/common.js.
+ */
+const SORT_TABLE = {
+  name: null,
+  distance: { field: 'distanceParsec', direction: 1 },
+  year: { field: 'discoveryYear', direction: -1 },
+  score: { field: 'unroundedScore', direction: -1 },
+}
+
+export const SORTS = Object.keys(SORT_TABLE)
+
+const columnOf = (sort) => `${sort}Order`
+
+/** How the import works out each sort's order, by the name of the column that stores it. */
+export const ORDER_COLUMNS = Object.fromEntries(
+  Object.entries(SORT_TABLE)
+    .filter(([, by]) => by !== null)
+    .map(([sort, by]) => [columnOf(sort), (table) => orderBy(table[by.field], by.direction)])
+)
+
+/** A list's row numbers in the order of a sort. */
+export const orderOf = (list, sort) => (SORT_TABLE[sort] ? list.table[columnOf(sort)] : list.byName)
+
 const DIGIT_ZERO = 48
 
 // A number's length goes before it, so that plain text order puts 2 before 10.

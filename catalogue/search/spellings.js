@@ -1,40 +1,45 @@
 import { CONSTELLATIONS } from './constellations.js'
 
-const GREEK_LETTERS = `α alpha alf, β beta bet, γ gamma gam, δ delta del, ε epsilon eps, ζ zeta zet,
-  η eta, θ theta tet the, ι iota iot, κ kappa kap, λ lambda lam, μ mu, ν nu, ξ xi ksi,
-  ο omicron omi, π pi, ρ rho, σ sigma sig, τ tau, υ upsilon ups, φ phi, χ chi khi, ψ psi,
-  ω omega ome`
+const GREEK_LETTERS = `Alpha α alf, Beta β bet, Gamma γ gam, Delta δ del, Epsilon ε eps, Zeta ζ zet,
+  Eta η eta, Theta θ tet the, Iota ι iot, Kappa κ kap, Lambda λ lam, Mu μ mu, Nu ν nu, Xi ξ xi ksi,
+  Omicron ο omi, Pi π pi, Rho ρ rho, Sigma σ sig, Tau τ tau, Upsilon υ ups, Phi φ phi,
+  Chi χ chi khi, Psi ψ psi, Omega ω ome`
   .split(',')
   .map((entry) => entry.trim().split(' '))
 
-const LETTER_NAMES = new Map(GREEK_LETTERS.map(([letter, name]) => [letter, name]))
-
 /** Words that mean the same at the start of a name. */
 const FIRST_WORDS = new Map(
-  [['GJ', 'Gl', 'Gliese'], ...GREEK_LETTERS.map(([, ...words]) => words)].flatMap((words) =>
-    words.map((word) => [word, words])
-  )
+  [['Gliese', 'GJ', 'Gl'], ...GREEK_LETTERS].flatMap((words) => words.map((word) => [word, words]))
 )
 
-/** Quickly rules out the names, nearly all, that have only one spelling. */
-const MAY_HAVE_SPELLINGS = /^(?:G[Jl]|[^ ]+ [A-Z][A-Za-z]{2}\b)/
+const LEADING_ZEROS = /([ V+-])0+(?=\d)/g
 
 function firstWordSpellings(word) {
-  // "gam1" is also written without its 1, and "V0391" without its 0.
+  // "gam1" is also written without its 1.
   const [, letters, number] = /^(.*?)(\d*)$/.exec(word)
-  const synonyms = FIRST_WORDS.get(letters)
-  if (!synonyms) return [word, word.replace(/^V0+/, 'V')]
-  return synonyms.flatMap((synonym) => [synonym + number, synonym])
+  const synonyms = FIRST_WORDS.get(letters) ?? [letters]
+  const numbered = synonyms.map((synonym) => synonym + number)
+  return number && FIRST_WORDS.has(letters) ? [...numbered, ...synonyms] : numbered
 }
 
-/** Every way to write a name: "eps Eri b" is also "epsilon Eridani b". */
-export function spellingsOf(name) {
-  if (!MAY_HAVE_SPELLINGS.test(name)) return [name]
-  const [first, second = '', ...rest] = name.split(' ')
-  const seconds = CONSTELLATIONS.has(second) ? [second, CONSTELLATIONS.get(second)] : [second]
-  const firsts = [...new Set(firstWordSpellings(first))]
-  return firsts.flatMap((one) => seconds.map((two) => [one, two, ...rest].join(' ')))
+function wordSpellings(system) {
+  const [first, ...rest] = system.split(' ')
+  const last = rest.pop()
+  const lasts = CONSTELLATIONS.has(last) ? [CONSTELLATIONS.get(last), last] : [last]
+  return firstWordSpellings(first).flatMap((one) =>
+    lasts.map((end) => [one, ...rest, end].join(' '))
+  )
 }
 
-export const spellOutGreek = (lowerCaseText) =>
-  lowerCaseText.replace(/[α-ω]/g, (letter) => LETTER_NAMES.get(letter) ?? letter)
+/** True of a name that is made of words, and is no catalogue number: "Pollux", "51 Peg". */
+export const isInWords = (system) =>
+  !/\d/.test(system) || CONSTELLATIONS.has(system.slice(system.lastIndexOf(' ') + 1))
+
+/** Every way to write a system's name, the fullest first: "eps Eri" is also "Epsilon Eridani". */
+export function spellingsOf(system) {
+  const spellings = system.includes(' ') ? wordSpellings(system) : [system]
+  // The L of a microlensing event stands for the lens.
+  if (/-\d+L$/.test(system)) spellings.push(system.slice(0, -1))
+  const unpadded = spellings.map((spelling) => spelling.replace(LEADING_ZEROS, '$1'))
+  return [...new Set([...spellings, ...unpadded])]
+}

@@ -2,29 +2,17 @@ import { useScrollToTop } from '@react-navigation/native'
 import { useCallback, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { clearFilters } from '../../state/filters.js'
-import { useDownload } from '../../state/useDownload.js'
-import { useSelection } from '../../state/usePlanets.js'
-import { Button } from '../Button.js'
 import { List } from '../List.js'
-import { Message } from '../Message.js'
 import { PullToRefresh } from '../PullToRefresh'
 import { ListControls } from './ListControls.js'
+import { NoMatch } from './NoMatch.js'
 import { PlanetRow } from './PlanetRow.js'
+import { usePull } from './usePull.js'
 
-function NoMatch() {
+export function PlanetList({ selection, onOpen }) {
   const { t } = useTranslation()
-  return (
-    <Message icon='telescope-outline' text={t('explore.empty')}>
-      <Button label={t('explore.clearFilters')} onPress={clearFilters} />
-    </Message>
-  )
-}
-
-export function PlanetList({ onOpen }) {
-  const { t } = useTranslation()
-  const { list, query, rows } = useSelection()
-  const { status, start } = useDownload()
+  const { list, query, rows, otherNameAt } = selection
+  const pull = usePull()
 
   const view = useRef(null)
   useScrollToTop(view)
@@ -34,8 +22,17 @@ export function PlanetList({ onOpen }) {
 
   const showsYear = query.sort === 'year'
   const renderRow = useCallback(
-    ({ item }) => <PlanetRow list={list} row={item} showsYear={showsYear} onOpen={onOpen} t={t} />,
-    [list, showsYear, onOpen, t]
+    ({ item }) => (
+      <PlanetRow
+        list={list}
+        row={item}
+        otherName={otherNameAt(item)}
+        showsYear={showsYear}
+        onOpen={onOpen}
+        t={t}
+      />
+    ),
+    [list, otherNameAt, showsYear, onOpen, t]
   )
   return (
     <List
@@ -44,8 +41,8 @@ export function PlanetList({ onOpen }) {
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={<ListControls count={rows.length} />}
-      ListEmptyComponent={NoMatch}
-      refreshControl={<PullToRefresh refreshing={status === 'refreshing'} onRefresh={start} />}
+      ListEmptyComponent={<NoMatch selection={selection} />}
+      refreshControl={<PullToRefresh {...pull} />}
     />
   )
 }

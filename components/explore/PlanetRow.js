@@ -9,12 +9,14 @@ import { Tappable } from '../Tappable.js'
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator)
 
-function wordRow(planet, showsYear, t) {
+function wordRow(planet, otherName, showsYear, t) {
   const { name, hostName, discoveryMethod, distanceLy, total, verdict } = planet
   const origin = joined([hostName, discoveryMethod, showsYear && planet.discoveryYear], ' · ')
   const figure = distanceLy === null ? null : formatLightYears(distanceLy)
   const spoken = [
     name,
+    otherName && t('row.otherName', { name: otherName }),
+    planet.disputed === 1 && t('row.disputed'),
     origin,
     t(`portrait:kinds.${planet.kind}`),
     total !== null && t('row.score', { total }),
@@ -28,9 +30,9 @@ function wordRow(planet, showsYear, t) {
   }
 }
 
-export const PlanetRow = memo(function PlanetRow({ list, row, showsYear, onOpen, t }) {
+export const PlanetRow = memo(function PlanetRow({ list, row, otherName, showsYear, onOpen, t }) {
   const planet = summaryAt(list, row)
-  const { origin, distance, spoken } = wordRow(planet, showsYear, t)
+  const { origin, distance, spoken } = wordRow(planet, otherName, showsYear, t)
   return (
     <Tappable
       role='button'
@@ -42,7 +44,13 @@ export const PlanetRow = memo(function PlanetRow({ list, row, showsYear, onOpen,
       <PlanetDot color={planet.baseColor} kind={planet.kind} />
       <View className='flex-1 gap-0.5'>
         <Text className='type-heading'>{planet.name}</Text>
-        <Text className='type-caption'>{origin}</Text>
+        {otherName && <Text className='type-body text-sm'>{otherName}</Text>}
+        <Text className='type-caption'>
+          {planet.disputed === 1 && (
+            <Text className='font-semibold text-fair'>{t('row.disputed')} · </Text>
+          )}
+          {origin}
+        </Text>
       </View>
       <View className='items-end gap-0.5'>
         <ScoreBadge total={planet.total} verdict={planet.verdict} />

@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
 
-import { clearSearch, searchNow, typeSearch, useFilters } from '../../state/filters.js'
+import { LONGEST_SEARCH } from '../../catalogue/search/keys.js'
+import {
+  clearSearch,
+  prepareSearch,
+  searchNow,
+  typeSearch,
+  useFilters,
+} from '../../state/filters.js'
 import { colors } from '../../utils/theme.js'
 import { Icon } from '../Icon.js'
 import { IconButton } from '../IconButton.js'
@@ -20,6 +27,8 @@ export function SearchField() {
         placeholder={t('explore.search')}
         placeholderTextColor={colors.caption}
         value={typed}
+        maxLength={LONGEST_SEARCH}
+        onFocus={prepareSearch}
         onChangeText={typeSearch}
         onSubmitEditing={searchNow}
         autoCapitalize='none'

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { SORTS } from '../../catalogue/search/filters.js'
+import { SORTS } from '../../catalogue/search/sorts.js'
 import { sortBy, sortOf, useFilters } from '../../state/filters.js'
 import { colors } from '../../utils/theme.js'
 import { Icon } from '../Icon.js'
@@ -25,7 +25,7 @@ export function SortChoice() {
           <Tappable
             key={sort}
             role='radio'
-            aria-label={t(`explore.sortsSpoken.${sort}`)}
+            aria-label={t(`explore.sorts.${sort}.spoken`)}
             aria-checked={sort === chosen}
             onPress={() => sortBy(sort)}
             className='min-h-11 min-w-11 items-center justify-center px-1.5 active:opacity-60'
@@ -34,7 +34,7 @@ export function SortChoice() {
               className={`border-b-2 pb-0.5 pt-1 ${sort === chosen ? 'border-white' : 'border-transparent'}`}
             >
               <Caption className={sort === chosen ? 'text-white' : 'text-caption'}>
-                {t(`explore.sorts.${sort}`)}
+                {t(`explore.sorts.${sort}.label`)}
               </Caption>
             </View>
           </Tappable>

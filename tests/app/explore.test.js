@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import {
   launchApp,
@@ -56,10 +56,56 @@ test('a row says in words all that it shows', async () => {
   ])
 })
 
-test('with no match, Clear filters clears them all', async () => {
-  await press('Imaging', 'checkbox')
-  await search('trappist')
+test('a row shows and says the other name that it was found by', async () => {
+  await search('Janssen')
+  expect(screen.getByText('Janssen')).toBeOnTheScreen()
+  expect(rowLabels()).toEqual([expect.stringMatching(/^55 Cnc e, also called Janssen, /)])
+})
+
+test('a disputed planet is marked in its row, in writing and in speech', async () => {
+  await search('LkCa 15 b')
+  expect(screen.getByText(/^Disputed/)).toBeOnTheScreen()
+  expect(rowLabels()).toEqual([expect.stringMatching(/^LkCa 15 b, Disputed, /)])
+})
+
+test('a slip gets the nearest name, to tap', async () => {
+  await search('Trapist')
   expect(screen.getByText('No planets match')).toBeOnTheScreen()
+  expect(screen.getByText(/^Only confirmed planets/)).toBeOnTheScreen()
+  await press('Did you mean TRAPPIST-1?')
+  expect(screen.getByLabelText('Search planets')).toHaveDisplayValue('TRAPPIST-1')
+  expect(screen.getByText('3 planets')).toBeOnTheScreen()
+})
+
+test('the search text is capped', () => {
+  expect(screen.getByLabelText('Search planets')).toHaveProp('maxLength', 120)
+})
+
+test('active filters are named outside the list, with Clear filters', async () => {
+  expect(screen.queryByTestId('active-filters')).toBeNull()
+  await press('Transit', 'checkbox')
+  await press('Potentially habitable only', 'switch')
+  await search('trappist')
+  expect(screen.getByText('2 filters: Potentially habitable, Transit')).toBeOnTheScreen()
+  expect(within(screen.getByTestId('planet-list')).queryByText(/filters/)).toBeNull()
+  await press('Clear filters')
+  expect(screen.queryByTestId('active-filters')).toBeNull()
+  expect(screen.getByText('3 planets')).toBeOnTheScreen()
+})
+
+test('when a filter hides the match, it says so, and Clear filters keeps the text', async () => {
+  await press('Potentially habitable only', 'switch')
+  await search('55 Cancri e')
+  expect(screen.getByText('No planets match')).toBeOnTheScreen()
+  expect(screen.getByText(/^A filter hides the planet /)).toBeOnTheScreen()
+  await press('Clear filters')
+  expect(screen.getByLabelText('Search planets')).toHaveDisplayValue('55 Cancri e')
+  expect(rowNames()).toEqual(['55 Cnc e'])
+})
+
+test('when the text matches nothing, Clear filters clears it too', async () => {
+  await press('Imaging', 'checkbox')
+  await search('Tatooine')
   await press('Clear filters')
   expect(screen.getByText('23 planets')).toBeOnTheScreen()
   expect(screen.getByLabelText('Search planets')).toHaveDisplayValue('')

@@ -83,7 +83,7 @@ test('a crash offers a restart, and sends and stores nothing', async () => {
   await launchApp()
   const before = storage.entries()
   const log = jest.spyOn(console, 'error').mockImplementation(() => {})
-  useCatalogue.getState().list.names = null
+  useCatalogue.getState().list.nameIndex = null
   await search('anything')
   log.mockRestore()
 

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check'
 
 import { createList } from '../../catalogue/list.js'
-import { orderBy } from '../../catalogue/search/sorts.js'
-import { selectRows, SORTS } from '../../catalogue/search/filters.js'
+import { selectPlanets } from '../../catalogue/search/select.js'
+import { orderBy, SORTS } from '../../catalogue/search/sorts.js'
 import { resolveInputs } from '../../planet/inputs.js'
 import { scoreInputs } from '../../habitability/score.js'
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
@@ -61,7 +61,7 @@ test('a query gives exactly the rows that pass every filter, in the order of its
   const list = createList(tableOfRows(ROWS))
   const { name, discoveryMethod, verdict } = list.table
   const query = fc.record({
-    search: fc.constantFrom('', 'kepler', '1', 'c-2'),
+    search: fc.constantFrom('', 'synthetic', '1', 'c-2'),
     methods: fc.subarray(list.methods),
     habitableOnly: fc.boolean(),
     sort: fc.constantFrom(...SORTS),
@@ -72,7 +72,9 @@ test('a query gives exactly the rows that pass every filter, in the order of its
         name[row].toLowerCase().includes(asked.search) &&
         (asked.methods.length === 0 || asked.methods.includes(discoveryMethod[row])) &&
         (!asked.habitableOnly || verdict[row] === 'temperate')
-      expect(selectRows(list, asked)).toEqual(selectRows(list, { sort: asked.sort }).filter(passes))
+      expect(selectPlanets(list, asked).rows).toEqual(
+        selectPlanets(list, { sort: asked.sort }).rows.filter(passes)
+      )
     })
   )
 })

@@ -4,7 +4,7 @@ import { detailsAt } from '../../catalogue/details.js'
 import { installCatalogue } from '../../catalogue/install.js'
 import { summaryAt } from '../../catalogue/list.js'
 import { openCatalogue } from '../../catalogue/open.js'
-import { selectRows } from '../../catalogue/search/filters.js'
+import { selectPlanets } from '../../catalogue/search/select.js'
 import { i18n } from '../../localization/i18n.js'
 import { calendarDate } from '../../localization/phrases.js'
 import { planetAt } from '../../planet/record.js'
@@ -25,11 +25,11 @@ async function storedNow() {
 const isPlain = (value) => value === null || ['string', 'number', 'boolean'].includes(typeof value)
 
 function expectShowable({ meta, list, table }, whole) {
-  const rows = selectRows(list, { sort: 'score' })
+  const { rows } = selectPlanets(list, { sort: 'score' })
   expect(new Set(rows).size).toBe(meta.planetCount)
   const summaries = rows.map((row) => summaryAt(list, row))
   expect(summaries.flatMap(Object.values).filter((value) => !isPlain(value))).toEqual([])
-  expect(selectRows(list, { search: summaries[0].name })).toContain(rows[0])
+  expect(selectPlanets(list, { search: summaries[0].name }).rows).toContain(rows[0])
   const changed = rows.filter((row) => !isEqual(planetAt(table, row), planetAt(whole, row)))
   const sheets = changed.map((row) => propertySheet(detailsAt(table, row), i18n.t))
   const shown = JSON.stringify([calendarDate(meta.fetchedAt, i18n.t), sheets])

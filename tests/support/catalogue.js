@@ -1,7 +1,7 @@
 import { buildTable } from '../../catalogue/build.js'
 import { detailsAt } from '../../catalogue/details.js'
 import { createList } from '../../catalogue/list.js'
-import { selectRows } from '../../catalogue/search/filters.js'
+import { selectPlanets } from '../../catalogue/search/select.js'
 import { tableFromRows } from '../../planet/record.js'
 import { runAtOnce } from '../../utils/slices.js'
 
@@ -9,10 +9,12 @@ export const tableOfRows = (rows) => runAtOnce(buildTable(rows))
 
 export const rowsNamed = (names) => names.map((name) => ({ pl_name: name }))
 
+export const listOf = (rows) => createList(tableOfRows(rows))
+
 /** Returns a function from a query to the names it finds among the rows. */
 export function finderFor(rows) {
-  const list = createList(tableOfRows(rows))
-  return (query) => selectRows(list, query).map((row) => list.table.name[row])
+  const list = listOf(rows)
+  return (query) => selectPlanets(list, query).rows.map((row) => list.table.name[row])
 }
 
 /** The Details of one archive row, as a catalogue of its own. */

@@ -1,0 +1,62 @@
+import { tidySearch } from './keys.js'
+import { FIT, matchNames, otherNameAt } from './matches.js'
+import { orderOf } from './sorts.js'
+import { suggestName } from './suggestion.js'
+
+const NO_TEXT = { texts: null, needle: '', letter: '' }
+
+/** A method that a refresh took away has no chip left to turn it off, so it does not count. */
+export const activeMethods = (list, methods) =>
+  list.methods.filter((method) => methods.includes(method))
+
+/** The rows that match, best fit first, and within a fit those whose own name holds the text. */
+function rankRows(rows, { letters }, { contained, fits }) {
+  const { texts, needle, letter } = contained ?? NO_TEXT
+  const groups = Array.from({ length: 2 * (FIT.planet + 1) }, () => [])
+  const commonest = groups[2 * FIT.part + 1]
+  for (let i = 0; i < rows.length; i++) {
+    const row = rows[i]
+    if (
+      texts !== null &&
+      texts[row].includes(needle) &&
+      (letter === '' || letters[row] === letter)
+    ) {
+      if (fits[row] === FIT.none) commonest.push(row)
+      else groups[2 * fits[row] + 1].push(row)
+    } else if (fits[row] !== FIT.none) groups[2 * fits[row]].push(row)
+  }
+  return [].concat(...groups.reverse())
+}
+
+function filterRows(rows, list, { methods = [], habitableOnly }) {
+  const { verdict, discoveryMethod } = list.table
+  if (habitableOnly) rows = rows.filter((row) => verdict[row] === 'temperate')
+  const chosen = new Set(activeMethods(list, methods))
+  return chosen.size > 0 ? rows.filter((row) => chosen.has(discoveryMethod[row])) : rows
+}
+
+/**
+ * What a query of `{ search, methods, habitableOnly, sort }` selects from a list.
+ *
+ * @returns {{ rows: number[], hiddenCount: number, otherNameAt: (row: number) => string | null }}
+ *   `hiddenCount` is how many planets match the search text, but not the filters.
+ */
+export function selectPlanets(list, query) {
+  const order = orderOf(list, query.sort ?? 'name')
+  const text = tidySearch(query.search ?? '')
+  if (text === '') {
+    return { rows: filterRows(order, list, query), hiddenCount: 0, otherNameAt: () => null }
+  }
+  const index = list.nameIndex()
+  const matches = matchNames(index, text)
+  const found = rankRows(order, index, matches)
+  const rows = filterRows(found, list, query)
+  return {
+    rows,
+    hiddenCount: found.length - rows.length,
+    otherNameAt: (row) => otherNameAt(index, matches, row),
+  }
+}
+
+/** For a search text that finds nothing: the nearest name that does, or null. */
+export const suggestSearch = (list, search) => suggestName(list.nameIndex(), tidySearch(search))
