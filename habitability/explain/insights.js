@@ -17,9 +17,9 @@ export function wordInsights(details, t) {
   const makeUp = wordMakeUp(details, t)
   const star = portrait.star === 'unknown' ? null : t(`insights:stars.${portrait.star}`)
 
-  // An ordinary star is named in the sentence on warmth. An odd one needs a sentence of its own,
-  // unless figures that cannot be right take the room.
-  const isStarOdd = !ORDINARY_STARS.includes(portrait.star) && portrait.makeUp !== 'doubtful'
-  const middle = isStarOdd ? [star, warmth, makeUp] : [warmth ?? star, makeUp]
+  // An ordinary star is named in the sentence on warmth, and an odd one needs its own. Then a
+  // density that has something to say comes before the warmth, which the headline has told.
+  const rest = portrait.makeUp ? [makeUp, warmth] : [warmth, makeUp]
+  const middle = ORDINARY_STARS.includes(portrait.star) ? [warmth ?? star, makeUp] : [star, ...rest]
   return [opening, ...middle.filter(Boolean).slice(0, 2), wordDistinction(details, t)]
 }

@@ -40,13 +40,11 @@ const DOUBTFUL = { body: 'unknown', makeUp: 'doubtful' }
 function heavyBody(body, radius, density) {
   // A heavy giant is dense because it squeezes its own gas.
   if (body === 'giant') return null
-  if (radius >= RADIUS.gassy) return density > EARTH_DENSITY ? { body, makeUp: 'dense' } : null
   const width = widthBesideRock(radius, density)
-  if (width > WIDTH.rock) return null
-  return {
-    body: radius <= RADIUS.subNeptune ? 'rocky' : 'rockyOrWatery',
-    makeUp: width < WIDTH.ironRich ? 'iron' : 'rock',
-  }
+  const makeUp = width > WIDTH.rock ? null : width < WIDTH.ironRich ? 'iron' : 'rock'
+  if (radius <= RADIUS.subNeptune) return makeUp && { body: 'rocky', makeUp }
+  if (density <= EARTH_DENSITY) return null
+  return radius < RADIUS.gassy ? { body: 'rockyOrWatery', makeUp } : { body, makeUp: 'dense' }
 }
 
 /** A density that is at most so high can show light matter. */

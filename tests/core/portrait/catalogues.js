@@ -1,0 +1,75 @@
+import * as fc from 'fast-check'
+
+import { wordInsights } from '../../../habitability/explain/insights.js'
+import { i18n } from '../../../localization/i18n.js'
+import { fullSizeSample } from '../../../scripts/standIn/rows.js'
+import { allDetailsOf } from '../../support/catalogue.js'
+import { hasSnapshots, snapshotRows, SNAPSHOTS } from '../../support/snapshots.js'
+import { logBetween, nearMissRow, wildRow } from '../habitability/support.js'
+
+const sometimes = (value, freq = 3) => fc.option(value, { freq })
+const flag = fc.constantFrom(0, 0, 0, 0, 0, null, 1, -1)
+
+/** Any kind of star and planet, with figures that need not agree with each other. */
+const variedRow = fc.record({
+  discoverymethod: fc.constantFrom(
+    ...['Transit', 'Transit', 'Transit', 'Radial Velocity', 'Imaging', 'Microlensing'],
+    ...['Pulsar Timing', 'Eclipse Timing Variations', 'constructor']
+  ),
+  tran_flag: fc.constantFrom(0, 1, 1, null),
+  pl_rade: sometimes(logBetween(0.3, 30), 6),
+  pl_bmasse: sometimes(logBetween(0.05, 9000), 6),
+  pl_bmassprov: fc.constantFrom('Mass', 'Mass', 'Msini', 'M-R relationship'),
+  pl_dens: fc.oneof(fc.constant(null), logBetween(0.05, 30)),
+  pl_insol: sometimes(logBetween(0.001, 1e4), 2),
+  pl_eqt: sometimes(logBetween(40, 4000), 2),
+  pl_orbper: sometimes(logBetween(0.1, 1e5)),
+  pl_orbsmax: sometimes(logBetween(0.005, 500)),
+  pl_orbeccen: sometimes(logBetween(0.01, 0.97)),
+  st_spectype: fc.constantFrom(null, null, null, 'M1 V', 'K2 III', 'G2 V', 'F8 IV', 'DA', 'L2'),
+  st_teff: sometimes(logBetween(2000, 30_000), 8),
+  st_rad: sometimes(logBetween(0.01, 50)),
+  st_mass: sometimes(logBetween(0.02, 5)),
+  st_lum: sometimes(logBetween(1e-4, 100).map(Math.log10)),
+  st_age: sometimes(logBetween(0.001, 14)),
+  sy_dist: sometimes(logBetween(1, 8000)),
+  ...Object.fromEntries(
+    'pl_radelim pl_bmasselim pl_eqtlim pl_orbperlim pl_orbsmaxlim st_agelim st_tefflim'
+      .split(' ')
+      .map((column) => [column, flag])
+  ),
+})
+
+const generated = (anyRow) => () =>
+  fc
+    .sample(anyRow, { seed: 1995, numRuns: 2000 })
+    .map((row, i) => ({ pl_name: `Generated-${i} b`, ...row }))
+
+function rowsWithLimitFlags() {
+  const flags = snapshotRows('limit-flags-2025-11.json')
+  const flagged = snapshotRows().filter((row) => row.pl_name in flags)
+  return flagged.map((row) => ({ ...row, ...flags[row.pl_name] }))
+}
+
+const REAL = Object.values(SNAPSHOTS).map((file) => [file, () => snapshotRows(file)])
+
+/** Catalogues as people get them, each as its title and a function that gives its rows. */
+export const WHOLE_CATALOGUES = [['the sample', fullSizeSample], ...(hasSnapshots ? REAL : [])]
+
+export const FLAGGED_PLANETS = hasSnapshots
+  ? [['planets with limit flags', rowsWithLimitFlags]]
+  : []
+
+export const GENERATED_CATALOGUES = [
+  ['generated planets of every kind', generated(variedRow)],
+  ['generated planets near the zone', generated(nearMissRow)],
+  ['generated planets with wild values', generated(wildRow)],
+]
+
+/** Each planet's archive `row` and Details, with its caption and insights, and both as one `text`. */
+export const pagesOf = (rows) =>
+  allDetailsOf(rows).map((details, i) => {
+    const caption = i18n.t(`portrait:kinds.${details.portrait.kind}`)
+    const insights = wordInsights(details, i18n.t)
+    return { row: rows[i], ...details, caption, insights, text: [caption, ...insights].join('\n') }
+  })
