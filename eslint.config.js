@@ -89,6 +89,10 @@ export default [
       'no-restricted-syntax': [
         'error',
         { selector: 'Property[key.name="uri"]', message: ONE_REQUEST },
+        {
+          selector: 'ImportSpecifier[imported.name=/^(Pressable|Touchable)/]',
+          message: 'Use Tappable, which guards against double taps.',
+        },
         { selector: 'ImportExpression', message: ONE_REQUEST },
         {
           selector: 'CallExpression[callee.name="require"][arguments.0.value=/^[^.]/]',

@@ -1,4 +1,5 @@
 import { useId } from 'react'
+// eslint-disable-next-line no-restricted-syntax
 import { Pressable } from 'react-native'
 
 import { createTapGuard } from '../utils/tapGuard.js'

@@ -58,8 +58,9 @@ export default {
       young: 'orbits a star listed as young, and so likely restless',
     },
   },
+  // An odd star has just had a sentence of its own.
   itsStar: {
-    pulsar: 'Its pulsar',
+    pulsar: 'The pulsar',
     whiteDwarf: 'The white dwarf',
     hotSubdwarf: 'The subdwarf',
     brownDwarf: 'The brown dwarf',
@@ -67,14 +68,14 @@ export default {
     orangeDwarf: 'Its orange dwarf star',
     sunLike: 'Its Sun-like star',
     hot: 'Its star, hotter than the Sun,',
-    subgiant: 'Its swelling star',
-    giant: 'Its giant star',
+    subgiant: 'That star',
+    giant: 'That star',
     unknown: 'Its star',
   },
   warmth: {
     ground: {
       molten: `${HEATED}, enough to melt rock on its day side.`,
-      scorched: `${HEATED}, past the boiling point of water.`,
+      scorched: `${HEATED}, enough to boil away any water.`,
       tooWarm: `${LIT}, so any water has probably boiled away, as on Venus.`,
       warmEdge: `${LIT}, so water could be liquid, but a runaway greenhouse like Venus’s is a risk.`,
       temperate: `${LIT}, which could keep water liquid under the right atmosphere.`,
@@ -211,8 +212,8 @@ export default {
     nakedEye: 'Its star is bright enough to see without a telescope on a dark night.',
     place:
       'It is one of its star’s {{count}} known planets, with {{inside}} closer in and {{outside}} farther out.',
-    place_innermost: 'It is the closest in of its star’s {{count}} known planets.',
-    place_outermost: 'It is the farthest out of its star’s {{count}} known planets.',
+    place_innermost: 'Of its star’s {{count}} known planets, it orbits closest in.',
+    place_outermost: 'Of its star’s {{count}} known planets, it orbits farthest out.',
     tidallyLocked:
       'It orbits so close in that it is probably tidally locked, with one side in endless day.',
     transit: 'It was found by the slight dimming of its star each time it passes in front.',
