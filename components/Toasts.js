@@ -3,9 +3,9 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, View } from 'react-native'
 
-import { undoLosses } from '../state/saved.js'
 import { useToast } from '../state/toast.js'
-import { useUndo } from '../state/undo.js'
+import { holdToasts } from '../state/toastClock.js'
+import { undo, useLastRemoval } from '../state/undo.js'
 import { colors } from '../utils/theme.js'
 import { Button } from './Button.js'
 import { Icon } from './Icon.js'
@@ -30,27 +30,34 @@ function Toast({ text, detail, isError, action }) {
   )
 }
 
-function UndoToast({ losses }) {
+function UndoToast({ removal }) {
   const { t } = useTranslation()
-  const planets = losses.filter(({ kind }) => kind === 'planet')
-  const text =
-    planets.length === 0
-      ? t('note.deleted')
-      : t('saved.removed', { count: planets.length, name: planets[0].record.planetName })
-  const undo = <Button label={t('saved.undo')} variant='primary' onPress={undoLosses} />
-  return <Toast text={text} action={undo} />
+  const { kind, takesNote, planetName: name } = removal
+  const removedPlanet = takesNote ? 'saved.removedWithNote' : 'saved.removed'
+  return (
+    <Toast
+      text={t(kind === 'note' ? 'note.deleted' : removedPlanet, { name })}
+      action={<Button label={t('saved.undo')} variant='primary' onPress={() => undo(removal)} />}
+    />
+  )
 }
 
 /** Sits at the foot of a screen. Undo has its own toast, so that no message can push it away. */
 export function Toasts({ bottom = 0 }) {
   const isFocused = useIsFocused()
   const toast = useToast((state) => state.toast)
-  const losses = useUndo((state) => state.losses)
-  if (!isFocused || (!toast && losses.length === 0)) return null
+  const removal = useLastRemoval()
+  if (!isFocused || (!toast && !removal)) return null
   return (
     <View className='absolute left-4 right-4 gap-2' style={{ bottom: bottom + 12 }}>
       {toast && <Toast {...toast} />}
-      {losses.length > 0 && <UndoToast losses={losses} />}
+      {removal && <UndoToast key={removal.id} removal={removal} />}
     </View>
   )
+}
+
+/** Wraps a screen that covers the toasts, which then wait until it has closed. */
+export function ToastsWait({ children }) {
+  useEffect(() => holdToasts(), [])
+  return children
 }

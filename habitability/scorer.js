@@ -5,7 +5,7 @@ import { loadNetwork } from './model/network.js'
 export const FEWEST_KEY_INPUTS = 2
 export const HABITABLE_TOTAL = 60
 export const HABITABLE_FACTOR = 0.5
-const MARGINAL_TOTAL = 30
+export const MARGINAL_TOTAL = 30
 
 const weightedMean = (inputs, factors) =>
   0.35 * (factors.temperatureScore ?? 0) +

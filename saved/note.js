@@ -9,3 +9,6 @@ export const noteLength = (text) => toArray(text).length
 export const noteFrom = (text) => (text.trim() === '' ? null : text)
 
 export const firstLine = (note) => note.trim().split(/[\r\n]/, 1)[0]
+
+/** How many characters a text has beyond what a note can hold. */
+export const excessOf = (text) => Math.max(0, noteLength(text) - LONGEST_NOTE)

@@ -1,34 +1,63 @@
 // Each saved planet has a key of its own, so that no write can harm another planet's note.
 // `store` is AsyncStorage.
+import { noteFrom } from './note.js'
+import { readPrefixed, survivingField } from './storedText.js'
+
 const PREFIX = 'exoplanets:saved:'
 const FORMAT = 1
 
-function parseRecord(planetName, text) {
+/**
+ * @typedef {object} SavedPlanet
+ * @property {string} planetName
+ * @property {?string} savedAt An ISO time. Only a damaged record can lack it.
+ * @property {?string} note
+ * @property {true} [isDamaged] The stored value is not whole, and this is what survives of it.
+ */
+
+const isTime = (value) => typeof value === 'string' && !Number.isNaN(Date.parse(value))
+
+function wholeRecord(text) {
   try {
     const { format, savedAt, note } = JSON.parse(text)
-    const hasTime = typeof savedAt === 'string' && !Number.isNaN(Date.parse(savedAt))
-    const isWhole = format === FORMAT && hasTime && (note === null || typeof note === 'string')
-    return isWhole ? { planetName, savedAt, note } : null
+    const isWhole =
+      format === FORMAT && isTime(savedAt) && (note === null || typeof note === 'string')
+    return isWhole ? { savedAt, note } : null
   } catch {
     return null
   }
 }
 
-/** The SavedPlanet records, and the names of the planets whose record cannot be read. */
-export async function readSaved(store) {
-  const keys = (await store.getAllKeys()).filter((key) => key.startsWith(PREFIX))
-  const records = []
-  const unreadable = []
-  for (const [key, text] of keys.length > 0 ? await store.multiGet(keys) : []) {
-    const name = key.slice(PREFIX.length)
-    const record = parseRecord(name, text)
-    if (record) records.push(record)
-    else unreadable.push(name)
+function damagedRecord(text) {
+  const savedAt = survivingField(text, 'savedAt')
+  return {
+    // Date.parse would make a day of a time that is cut short, or of any text with a number in it.
+    savedAt: /^\d{4}-\d\d-\d\dT.+Z$/.test(savedAt) && isTime(savedAt) ? savedAt : null,
+    note: noteFrom(survivingField(text, 'note')),
+    isDamaged: true,
   }
-  return { records, unreadable }
+}
+
+/** Every SavedPlanet in storage. */
+export async function readSaved(store) {
+  const entries = await readPrefixed(store, PREFIX)
+  return entries.map(([planetName, text]) => ({
+    planetName,
+    ...(wholeRecord(text) ?? damagedRecord(text)),
+  }))
 }
 
 export const writeSaved = (store, { planetName, savedAt, note }) =>
   store.setItem(PREFIX + planetName, JSON.stringify({ format: FORMAT, savedAt, note }))
 
 export const deleteSaved = (store, planetName) => store.removeItem(PREFIX + planetName)
+
+/** A whole record with this note, which keeps the place of `old` if there is one. */
+export const recordWith = (planetName, note, old) => ({
+  planetName,
+  savedAt: old?.savedAt ?? new Date().toISOString(),
+  note,
+})
+
+const timeOf = ({ savedAt }) => (savedAt === null ? 0 : Date.parse(savedAt))
+
+export const newestFirst = (records) => [...records].sort((a, b) => timeOf(b) - timeOf(a))

@@ -6,11 +6,17 @@ import { describeFailure } from '../catalogue/CatalogueError.js'
 import { Button } from '../components/Button.js'
 import { Message } from '../components/Message.js'
 import { ProgressBar } from '../components/ProgressBar.js'
+import { SavedNotes } from '../components/saved/SavedNotes.js'
 import { Splash } from '../components/Splash.js'
 import { useCatalogue } from '../state/catalogue.js'
 import { useDownload } from '../state/useDownload.js'
 
-const HEADLINES = { storage: 'load.noRoom', damaged: 'load.damaged' }
+const UNOPENED = { headline: 'load.damaged', action: 'load.downloadAgain' }
+const WORDS_BY_REASON = {
+  storage: { headline: 'load.noRoom' },
+  damaged: UNOPENED,
+  scoring: UNOPENED,
+}
 
 function Downloading() {
   const { t } = useTranslation()
@@ -26,9 +32,9 @@ function Downloading() {
 
 function Failure({ error, onRetry }) {
   const { t } = useTranslation()
-  const action = error.reason === 'damaged' ? 'load.downloadAgain' : 'retry'
+  const { headline = 'load.connect', action = 'retry' } = WORDS_BY_REASON[error.reason] ?? {}
   return (
-    <Message text={t(HEADLINES[error.reason] ?? 'load.connect')} detail={describeFailure(error, t)}>
+    <Message text={t(headline)} detail={describeFailure(error, t)}>
       <Button label={t(action)} icon='refresh' variant='primary' onPress={onRetry} />
     </Message>
   )
@@ -43,5 +49,10 @@ export function LoadScreen() {
   }, [isFirstLaunch, start])
 
   const error = status === 'loading' ? null : (lastError ?? openError)
-  return <Splash>{error ? <Failure error={error} onRetry={start} /> : <Downloading />}</Splash>
+  return (
+    <Splash>
+      {error ? <Failure error={error} onRetry={start} /> : <Downloading />}
+      <SavedNotes />
+    </Splash>
+  )
 }

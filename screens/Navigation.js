@@ -3,6 +3,7 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
 import { TabBar } from '../components/TabBar.js'
+import { ToastsWait } from '../components/Toasts.js'
 import { colors } from '../utils/theme.js'
 import { AboutScreen } from './AboutScreen.js'
 import { ExploreScreen } from './ExploreScreen.js'
@@ -16,6 +17,8 @@ const Stack = createNativeStackNavigator()
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.space } }
 const OWN_HEADERS = { headerShown: false }
+
+const coveringToasts = ({ children }) => <ToastsWait>{children}</ToastsWait>
 
 function Home() {
   return (
@@ -38,16 +41,18 @@ export function Navigation() {
           component={PlanetScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
-        <Stack.Screen
-          name='Globe'
-          component={GlobeScreen}
-          options={{ animation: 'fade', gestureEnabled: false }}
-        />
-        <Stack.Screen
-          name='Note'
-          component={NoteScreen}
-          options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
-        />
+        <Stack.Group screenLayout={coveringToasts}>
+          <Stack.Screen
+            name='Globe'
+            component={GlobeScreen}
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
+          <Stack.Screen
+            name='Note'
+            component={NoteScreen}
+            options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
+          />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   )

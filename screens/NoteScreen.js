@@ -1,33 +1,23 @@
 import { useEffect } from 'react'
-import { useTranslation } from 'react-i18next'
 
-import { Message } from '../components/Message.js'
 import { NoteEditor } from '../components/saved/NoteEditor.js'
 import { NoteHeader } from '../components/saved/NoteHeader.js'
+import { ReadFailure } from '../components/saved/ReadFailure.js'
 import { Screen } from '../components/Screen.js'
-import { loadSaved, obstacleTo, useSaved } from '../state/saved.js'
+import { loadSaved, useSaved } from '../state/saved.js'
 
 export function NoteScreen({ route }) {
-  const { t } = useTranslation()
-  const { name } = route.params
-  const isLoading = useSaved((state) => state.status === 'loading')
-  const obstacle = useSaved((state) => obstacleTo(state, name))
+  const status = useSaved((state) => state.status)
   useEffect(() => {
     loadSaved()
   }, [])
 
   // An editor that opened blank over an unread note would overwrite it.
-  if (isLoading || obstacle) {
-    return (
-      <Screen>
-        <NoteHeader />
-        {obstacle && <Message icon='alert-circle-outline' text={t(obstacle)} />}
-      </Screen>
-    )
-  }
+  if (status === 'ready') return <NoteEditor name={route.params.name} />
   return (
     <Screen>
-      <NoteEditor name={name} />
+      <NoteHeader />
+      {status === 'failed' && <ReadFailure />}
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -6,6 +7,7 @@ import { IconButton } from '../components/IconButton.js'
 import { GonePage } from '../components/planet/GonePage.js'
 import { PlanetPage } from '../components/planet/PlanetPage.js'
 import { StarButton } from '../components/planet/StarButton.js'
+import { UnstarDialog } from '../components/planet/UnstarDialog.js'
 import { Screen } from '../components/Screen.js'
 import { Toasts } from '../components/Toasts.js'
 import { usePlanet } from '../state/usePlanets.js'
@@ -15,19 +17,20 @@ export function PlanetScreen({ route, navigation }) {
   const { bottom } = useSafeAreaInsets()
   const { name } = route.params
   const { isGone, details } = usePlanet(name)
+  const [isAsking, setAsking] = useState(false)
   const editNote = () => navigation.navigate('Note', { name })
   const expand = () =>
     navigation.navigate('Globe', { planet: details.planet, visual: details.visual })
 
   return (
-    <Screen>
+    <Screen dialog={isAsking && <UnstarDialog name={name} onClose={() => setAsking(false)} />}>
       <Header
         title={name}
         leading={<IconButton icon='chevron-back' label={t('back')} onPress={navigation.goBack} />}
         trailing={
           <>
             <IconButton icon='create-outline' label={t('note.title')} onPress={editNote} />
-            <StarButton name={name} />
+            <StarButton name={name} onAsk={() => setAsking(true)} />
           </>
         }
       />

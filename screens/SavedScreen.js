@@ -1,51 +1,60 @@
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native'
+import { useCallback, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Button } from '../components/Button.js'
 import { Header } from '../components/Header.js'
 import { List } from '../components/List.js'
 import { Message } from '../components/Message.js'
-import { Notice } from '../components/Notice.js'
+import { ReadFailure } from '../components/saved/ReadFailure.js'
 import { SavedRow } from '../components/saved/SavedRow.js'
 import { Screen } from '../components/Screen.js'
 import { Toasts } from '../components/Toasts.js'
 import { useOpenPlanet } from '../components/useOpenPlanet.js'
-import { loadSaved, useSaved } from '../state/saved.js'
+import { useSaved, useSavedPlanets } from '../state/saved.js'
+
+const GAP_UNDER_HEADER = <View className='h-3' />
+const ROOM_FOR_TOAST = <View className='h-24' />
 
 function NothingToList() {
   const { t } = useTranslation()
   const status = useSaved((state) => state.status)
   if (status === 'loading') return null
-  if (status === 'ready') return <Message icon='star-outline' text={t('saved.empty')} />
-  return (
-    <Message icon='alert-circle-outline' text={t('saved.loadFailed')}>
-      <Button label={t('retry')} icon='refresh' onPress={loadSaved} />
-    </Message>
-  )
+  if (status === 'failed') return <ReadFailure />
+  return <Message icon='star-outline' text={t('saved.empty')} />
 }
 
-function UnreadableNotice() {
-  const { t } = useTranslation()
-  const count = useSaved((state) => state.unreadable.length)
-  return (
-    <View className='px-4 py-1.5'>
-      {count > 0 && <Notice text={t('saved.unreadableCount', { count })} />}
-    </View>
+/** A ref for the list, which returns to its top on a tap of its tab, and for a new first row. */
+function useListTop(firstName) {
+  const list = useRef(null)
+  const seenName = useRef(firstName)
+  useScrollToTop(list)
+  useFocusEffect(
+    useCallback(() => {
+      if (firstName !== seenName.current)
+        list.current?.scrollToOffset({ offset: 0, animated: false })
+      seenName.current = firstName
+    }, [firstName])
   )
+  return list
 }
 
 export function SavedScreen() {
   const { t } = useTranslation()
-  const records = useSaved((state) => state.records)
+  const records = useSavedPlanets()
+  const list = useListTop(records[0]?.planetName)
   const openPlanet = useOpenPlanet()
   return (
     <Screen>
       <Header title={t('tabs.Saved')} />
       <List
+        ref={list}
+        testID='saved-list'
         data={records}
         keyExtractor={(record) => record.planetName}
         renderItem={({ item }) => <SavedRow record={item} onOpen={openPlanet} />}
-        ListHeaderComponent={UnreadableNotice}
+        ListHeaderComponent={GAP_UNDER_HEADER}
+        ListFooterComponent={ROOM_FOR_TOAST}
         ListEmptyComponent={NothingToList}
       />
       <Toasts />

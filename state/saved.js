@@ -1,36 +1,46 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { useMemo } from 'react'
 import { create } from 'zustand'
 
-import { noteFrom } from '../saved/note.js'
-import { deleteSaved, readSaved, writeSaved } from '../saved/records.js'
 import { i18n } from '../localization/i18n.js'
+import { deleteSaved, newestFirst, readSaved, recordWith, writeSaved } from '../saved/records.js'
+import { afterRemovals } from '../saved/removals.js'
 import { createQueue } from '../utils/queue.js'
-import { showToast } from './toast.js'
-import { lossOf, offerUndo, restartUndoClock, useUndo, withdrawUndo } from './undo.js'
+import { draftOf, loadDrafts, setDraft } from './drafts.js'
 
-/** `records` is newest first, and changes only after storage has. Status: loading, ready, failed. */
-export const useSaved = create(() => ({ status: 'loading', records: [], unreadable: [] }))
+/**
+ * `records` is what storage holds, newest first, and changes only after storage has.
+ * `pendingRemovals`, oldest first, hide part of it. Status: loading, ready, failed.
+ */
+export const useSaved = create(() => ({ status: 'loading', records: [], pendingRemovals: [] }))
 
-const find = ({ records }, name) => records.find((record) => record.planetName === name)
+const named = (name) => (item) => item.planetName === name
 
-export const useSavedPlanet = (name) => useSaved((state) => find(state, name))
-
-/** Why a planet's record must not be written now, as a key of the wording; or null. */
-export function obstacleTo({ status, unreadable }, name) {
-  if (status === 'failed') return 'saved.loadFailed'
-  return unreadable.includes(name) ? 'saved.unreadable' : null
+/** The saved planets as the user sees them. */
+export function useSavedPlanets() {
+  const { records, pendingRemovals } = useSaved()
+  return useMemo(
+    () => records.flatMap((record) => afterRemovals(record, pendingRemovals) ?? []),
+    [records, pendingRemovals]
+  )
 }
 
-const inTurn = createQueue()
+export const useSavedPlanet = (name) => useSavedPlanets().find(named(name))
 
-const newestFirst = (records) =>
-  records.sort((a, b) => Date.parse(b.savedAt) - Date.parse(a.savedAt))
+export function savedPlanet(name) {
+  const { records, pendingRemovals } = useSaved.getState()
+  return afterRemovals(records.find(named(name)), pendingRemovals)
+}
+
+export const pendingRemovalsOf = (name) => useSaved.getState().pendingRemovals.filter(named(name))
+
+const inTurn = createQueue()
 
 async function loadOnce() {
   if (useSaved.getState().status === 'ready') return
   try {
-    const { records, unreadable } = await readSaved(AsyncStorage)
-    useSaved.setState({ status: 'ready', records: newestFirst(records), unreadable })
+    const [records] = await Promise.all([readSaved(AsyncStorage), loadDrafts()])
+    useSaved.setState({ status: 'ready', records: newestFirst(records) })
   } catch {
     useSaved.setState({ status: 'failed' })
   }
@@ -38,60 +48,38 @@ async function loadOnce() {
 
 export const loadSaved = () => inTurn(loadOnce)
 
-/** Runs a change on a planet's present record. Gives null, or the words for why it failed. */
-function change(name, apply) {
+async function applyChange(name, change, removalIds) {
+  const isIncluded = ({ id }) => removalIds.includes(id)
+  const stored = useSaved.getState().records.find(named(name))
+  const next = change(afterRemovals(stored, pendingRemovalsOf(name).filter(isIncluded)))
+  if (next === stored) return
+  await (next ? writeSaved(AsyncStorage, next) : deleteSaved(AsyncStorage, name))
+  useSaved.setState(({ records, pendingRemovals }) => ({
+    records: newestFirst([next ?? [], records.filter((record) => record !== stored)].flat()),
+    pendingRemovals: pendingRemovals.filter((removal) => !isIncluded(removal)),
+  }))
+}
+
+/**
+ * Stores `change(record)`, where the record is what the user sees now: so the planet's pending
+ * removals are stored with it. Undefined is no record. Gives null, or the words for why it failed.
+ */
+export function changeRecord(name, change) {
+  const removalIds = pendingRemovalsOf(name).map(({ id }) => id)
   return inTurn(async () => {
     await loadOnce()
-    const obstacle = obstacleTo(useSaved.getState(), name)
-    if (obstacle) return i18n.t(obstacle)
-    try {
-      await apply(find(useSaved.getState(), name))
-      return null
-    } catch {
-      return i18n.t('saved.writeFailed')
-    }
+    // A write over a record that was never read could lose its note.
+    if (useSaved.getState().status === 'failed') return i18n.t('saved.loadFailed')
+    return applyChange(name, change, removalIds).then(
+      () => null,
+      () => i18n.t('saved.writeFailed')
+    )
   })
 }
 
-async function changeOrTell(name, apply) {
-  const failure = await change(name, apply)
-  if (failure) showToast({ text: failure, isError: true })
-}
-
-const recordsWithout = (name) =>
-  useSaved.getState().records.filter((record) => record.planetName !== name)
-
-async function put(record) {
-  await writeSaved(AsyncStorage, record)
-  useSaved.setState({ records: newestFirst([record, ...recordsWithout(record.planetName)]) })
-  withdrawUndo(record.planetName)
-}
-
-const newRecord = (planetName) => ({ planetName, savedAt: new Date().toISOString(), note: null })
-
-/** Starring a planet that was just removed brings its note back too. */
-export const savePlanet = (name) =>
-  changeOrTell(name, (record) => record ?? put(lossOf(name)?.record ?? newRecord(name)))
-
-export const removePlanet = (name) =>
-  changeOrTell(name, async (record) => {
-    if (!record) return
-    await deleteSaved(AsyncStorage, name)
-    useSaved.setState({ records: recordsWithout(name) })
-    offerUndo(record, 'planet')
-  })
-
-/** Saves the note, and with it the planet. A blank text deletes the note. */
-export const saveNote = (name, text) =>
-  change(name, async (record) => {
-    const note = noteFrom(text)
-    await put({ ...(record ?? newRecord(name)), note })
-    if (note === null && record?.note) offerUndo(record, 'note')
-  })
-
-export function undoLosses() {
-  // Whatever fails to come back stays on offer.
-  restartUndoClock()
-  const restore = ({ record }) => changeOrTell(record.planetName, () => put(record))
-  return Promise.all(useUndo.getState().losses.map(restore))
+/** Saves the note, and with it the planet. Gives null, or the words for why it failed. */
+export async function saveNote(name, text) {
+  const failure = await changeRecord(name, (record) => recordWith(name, text, record))
+  if (failure === null && draftOf(name) === text) setDraft(name, null)
+  return failure
 }

@@ -1,14 +1,15 @@
 import { create } from 'zustand'
 
+import { createToastClock } from './toastClock.js'
+
 const SHOWN_MS = 5000
 
 /** `toast` is null or `{ text, detail, isError }`. */
 export const useToast = create(() => ({ toast: null }))
 
-let timer
+const restartClock = createToastClock(SHOWN_MS, () => useToast.setState({ toast: null }))
 
 export function showToast(toast) {
-  clearTimeout(timer)
   useToast.setState({ toast })
-  timer = setTimeout(() => useToast.setState({ toast: null }), SHOWN_MS)
+  restartClock()
 }

@@ -1,31 +1,74 @@
-import { create } from 'zustand'
+// A removal reaches storage only once its Undo has passed, so Undo has no write that could fail.
+import uniqueId from 'lodash/uniqueId'
+import { AppState } from 'react-native'
+
+import { excessOf } from '../saved/note.js'
+import { recordWith } from '../saved/records.js'
+import { draftOf, setDraft } from './drafts.js'
+import { changeRecord, pendingRemovalsOf, savedPlanet, saveNote, useSaved } from './saved.js'
+import { showToast } from './toast.js'
+import { createToastClock } from './toastClock.js'
 
 const UNDO_MS = 4000
 
-/** What Undo would bring back, oldest first: `{ record, kind }`, of kind 'planet' or 'note'. */
-export const useUndo = create(() => ({ losses: [] }))
+const restartClock = createToastClock(UNDO_MS, storeRemovals)
 
-let timer
+// An app that is out of sight can be closed without notice.
+AppState.addEventListener('change', (state) => state !== 'active' && storeRemovals())
 
-export function restartUndoClock() {
-  clearTimeout(timer)
-  timer = setTimeout(() => useUndo.setState({ losses: [] }), UNDO_MS)
+/** The Removal that Undo would take back, if any. */
+export const useLastRemoval = () =>
+  useSaved(({ pendingRemovals }) => pendingRemovals.findLast(({ canUndo }) => canUndo))
+
+const changeRemovals = (change) =>
+  useSaved.setState(({ pendingRemovals }) => ({ pendingRemovals: change(pendingRemovals) }))
+
+const showFailure = (failure) => failure && showToast({ text: failure, isError: true })
+
+function remove(planetName, kind) {
+  const record = savedPlanet(planetName)
+  const takesNote = Boolean(record?.note)
+  if (!(kind === 'note' ? takesNote : record)) return
+  const draft = takesNote ? draftOf(planetName) : null
+  if (takesNote) setDraft(planetName, null)
+  const removal = { id: uniqueId(), planetName, kind, takesNote, draft, canUndo: true }
+  changeRemovals((removals) => [...removals, removal])
+  restartClock()
 }
 
-export const lossOf = (name) =>
-  useUndo.getState().losses.find(({ record }) => record.planetName === name)
+export const removePlanet = (name) => remove(name, 'planet')
+export const deleteNote = (name) => remove(name, 'note')
 
-export function withdrawUndo(name) {
-  useUndo.setState(({ losses }) => ({
-    losses: losses.filter(({ record }) => record.planetName !== name),
-  }))
+function cancel({ id, planetName, draft }) {
+  changeRemovals((removals) => removals.filter((removal) => removal.id !== id))
+  setDraft(planetName, draftOf(planetName) ?? draft)
 }
 
-/** Losses in quick succession add up, and one Undo brings them all back. */
-export function offerUndo(record, kind) {
-  // After a note and then its planet are removed, it is the earlier record that has the note.
-  const fullest = lossOf(record.planetName)?.record ?? record
-  withdrawUndo(record.planetName)
-  useUndo.setState(({ losses }) => ({ losses: [...losses, { record: fullest, kind }] }))
-  restartUndoClock()
+function storeRemovals() {
+  const due = useSaved.getState().pendingRemovals.filter(({ canUndo }) => canUndo)
+  if (due.length === 0) return
+  changeRemovals((removals) => removals.map((removal) => ({ ...removal, canUndo: false })))
+  new Set(due.map(({ planetName }) => planetName)).forEach(async (name) => {
+    const failure = await changeRecord(name, (record) => record)
+    if (failure) due.filter(({ planetName }) => planetName === name).forEach(cancel)
+    showFailure(failure)
+  })
+}
+
+/** A note returns as it stood in the field. If that cannot be saved, it waits there as a draft. */
+export async function undo(removal) {
+  const { planetName, kind, draft } = removal
+  cancel(removal)
+  restartClock()
+  if (kind === 'note' && draft !== null && excessOf(draft) === 0) {
+    showFailure(await saveNote(planetName, draft))
+  }
+}
+
+/** Starring a planet that was just removed takes that back, so its note returns too. */
+export async function savePlanet(name) {
+  if (savedPlanet(name)) return
+  const removal = pendingRemovalsOf(name).findLast(({ canUndo }) => canUndo)
+  if (removal) return undo(removal)
+  showFailure(await changeRecord(name, (record) => record ?? recordWith(name, null)))
 }

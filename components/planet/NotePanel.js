@@ -1,16 +1,27 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
 import { useSavedPlanet } from '../../state/saved.js'
 import { Panel } from '../Panel.js'
-import { Body } from '../Typography.js'
+import { Tappable } from '../Tappable.js'
+import { Body, Caption } from '../Typography.js'
 
 export function NotePanel({ name }) {
   const { t } = useTranslation()
-  const note = useSavedPlanet(name)?.note
-  if (!note) return null
+  const navigation = useNavigation()
+  const record = useSavedPlanet(name)
+  if (!record?.note) return null
   return (
-    <Panel title={t('note.yours')}>
-      <Body selectable>{note}</Body>
-    </Panel>
+    <Tappable
+      role='button'
+      accessibilityHint={t('note.editHint')}
+      onPress={() => navigation.navigate('Note', { name })}
+      className='active:opacity-60'
+    >
+      <Panel title={t('note.yours')}>
+        <Body>{record.note}</Body>
+        {record.isDamaged && <Caption className='text-fair'>{t('saved.damaged')}</Caption>}
+      </Panel>
+    </Tappable>
   )
 }

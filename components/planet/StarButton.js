@@ -1,18 +1,25 @@
 import { useTranslation } from 'react-i18next'
 
-import { removePlanet, savePlanet, useSavedPlanet } from '../../state/saved.js'
+import { useSavedPlanet } from '../../state/saved.js'
+import { removePlanet, savePlanet } from '../../state/undo.js'
 import { colors } from '../../utils/theme.js'
 import { IconButton } from '../IconButton.js'
 
-export function StarButton({ name }) {
+/** Saves or removes the planet. If a note would go with it, `onAsk` is called instead. */
+export function StarButton({ name, onAsk }) {
   const { t } = useTranslation()
-  const isSaved = useSavedPlanet(name) !== undefined
+  const record = useSavedPlanet(name)
+  function toggle() {
+    if (!record) savePlanet(name)
+    else if (record.note) onAsk()
+    else removePlanet(name)
+  }
   return (
     <IconButton
-      icon={isSaved ? 'star' : 'star-outline'}
-      color={isSaved ? colors.fair : colors.white}
-      label={t(isSaved ? 'planet.unsave' : 'planet.save')}
-      onPress={() => (isSaved ? removePlanet(name) : savePlanet(name))}
+      icon={record ? 'star' : 'star-outline'}
+      color={record ? colors.fair : colors.white}
+      label={t(record ? 'planet.unsave' : 'planet.save')}
+      onPress={toggle}
     />
   )
 }

@@ -1,21 +1,34 @@
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, ScrollView, TextInput, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { LONGEST_NOTE, noteLength } from '../../saved/note.js'
+import { excessOf, LONGEST_NOTE, noteLength } from '../../saved/note.js'
 import { colors } from '../../utils/theme.js'
 import { Button } from '../Button.js'
+import { ConfirmDialog } from '../ConfirmDialog.js'
 import { Notice } from '../Notice.js'
+import { Screen } from '../Screen.js'
 import { Body, Caption } from '../Typography.js'
-import { DiscardDialog } from './DiscardDialog.js'
 import { NoteHeader } from './NoteHeader.js'
 import { useNoteDraft } from './useNoteDraft.js'
+
+/** Fills the screen down to the keyboard or the home bar. Android draws under both. */
+function AboveKeyboard({ children }) {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
+      <View testID='above-keyboard' className='flex-1' style={{ paddingBottom: bottom }}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
 
 export function NoteEditor({ name }) {
   const { t } = useTranslation()
   const draft = useNoteDraft(name)
   // A pasted text that is too long is kept and flagged. Cutting it would lose its end unseen.
-  const length = noteLength(draft.text)
-  const excess = length - LONGEST_NOTE
+  const excess = excessOf(draft.text)
   const problem = excess > 0 ? t('note.tooLong', { count: excess }) : draft.failure
 
   // Save is in the header, where no keyboard reaches.
@@ -24,11 +37,18 @@ export function NoteEditor({ name }) {
       <Button label={t('note.save')} variant='primary' disabled={excess > 0} onPress={draft.save} />
     </View>
   )
+  const dialog = draft.isAsking && (
+    <ConfirmDialog
+      question={t('note.discardQuestion')}
+      keep={{ label: t('note.keepEditing'), onPress: draft.keepEditing }}
+      confirm={{ label: t('note.discard'), onPress: draft.discard }}
+    />
+  )
   return (
-    <>
-      <KeyboardAvoidingView behavior='padding' style={{ flex: 1 }} aria-hidden={draft.isAsking}>
+    <Screen dialog={dialog}>
+      <AboveKeyboard>
         <NoteHeader action={save} />
-        <ScrollView keyboardShouldPersistTaps='handled' contentContainerClassName='gap-3 p-4'>
+        <ScrollView keyboardShouldPersistTaps='handled' contentContainerClassName='grow gap-3 p-4'>
           {problem && <Notice text={problem} isError />}
           <Body className='font-semibold'>{name}</Body>
           <TextInput
@@ -38,14 +58,14 @@ export function NoteEditor({ name }) {
             placeholder={t('note.placeholder')}
             placeholderTextColor={colors.caption}
             value={draft.text}
-            onChangeText={draft.setText}
+            onChangeText={draft.type}
             keyboardAppearance='dark'
             textAlignVertical='top'
-            className='h-40 rounded-lg bg-panel/80 p-3 text-base text-white'
+            className='h-24 grow rounded-lg bg-panel/80 p-3 text-base text-white'
           />
           <View className='flex-row flex-wrap items-start justify-between gap-3'>
             <Caption className={excess > 0 ? 'text-danger' : 'text-caption'}>
-              {t('note.length', { length, most: LONGEST_NOTE })}
+              {t('note.length', { length: noteLength(draft.text), most: LONGEST_NOTE })}
             </Caption>
             <Button
               label={t('note.delete')}
@@ -56,8 +76,7 @@ export function NoteEditor({ name }) {
             />
           </View>
         </ScrollView>
-      </KeyboardAvoidingView>
-      {draft.isAsking && <DiscardDialog onKeep={draft.keepEditing} onDiscard={draft.discard} />}
-    </>
+      </AboveKeyboard>
+    </Screen>
   )
 }

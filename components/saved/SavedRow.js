@@ -5,7 +5,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 
 import { firstLine } from '../../saved/note.js'
 import { calendarDate } from '../../localization/phrases.js'
-import { removePlanet } from '../../state/saved.js'
+import { removePlanet } from '../../state/undo.js'
 import { usePlanetSummary } from '../../state/usePlanets.js'
 import { colors } from '../../utils/theme.js'
 import { Icon } from '../Icon.js'
@@ -25,19 +25,19 @@ const renderRemoval = () => (
 
 export function SavedRow({ record, onOpen }) {
   const { t } = useTranslation()
-  const { planetName: name, note, savedAt } = record
+  const { planetName: name, note, savedAt, isDamaged } = record
   const summary = usePlanetSummary(name)
   const [removals, setRemovals] = useState(0)
 
-  const remove = async () => {
-    await removePlanet(name)
-    // The row stays if the write failed, and otherwise the list reuses it for another planet.
-    // Either way it needs a new Swipeable: `reset` would leave one that swallows the next tap.
+  const remove = () => {
+    removePlanet(name)
+    // The list reuses this row for another planet, which needs a new Swipeable: `reset` would
+    // leave one that swallows the next tap.
     setRemovals((count) => count + 1)
   }
   return (
     <Swipeable
-      key={`${name} ${removals}`}
+      key={removals}
       testID='saved-row'
       containerStyle={FRAME}
       rightThreshold={SWIPE_TO_REMOVE}
@@ -59,7 +59,8 @@ export function SavedRow({ record, onOpen }) {
               </Body>
             )}
             {!summary && <Caption className='text-fair'>{t('planet.gone')}</Caption>}
-            <Caption>{t('saved.on', { date: calendarDate(savedAt, t) })}</Caption>
+            {isDamaged && <Caption className='text-fair'>{t('saved.damaged')}</Caption>}
+            {savedAt && <Caption>{t('saved.on', { date: calendarDate(savedAt, t) })}</Caption>}
           </View>
         </Tappable>
         <IconButton

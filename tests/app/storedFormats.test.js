@@ -22,14 +22,11 @@ describe('what release 1.0.0 stored', () => {
   })
 
   test('holds every saved planet and note', async () => {
-    expect(await readSaved(storage)).toEqual({
-      unreadable: [],
-      records: [
-        { planetName: 'K2-18 b', savedAt: '2027-01-04T12:00:00.000Z', note: null },
-        { planetName: '42 Dra b', savedAt: '2027-01-05T12:00:00.000Z', note: 'withdrawn?' },
-        { planetName: 'TRAPPIST-1 e', savedAt: '2027-01-06T07:00:00.000Z', note: NOTE },
-      ],
-    })
+    expect(await readSaved(storage)).toEqual([
+      { planetName: 'K2-18 b', savedAt: '2027-01-04T12:00:00.000Z', note: null },
+      { planetName: '42 Dra b', savedAt: '2027-01-05T12:00:00.000Z', note: 'withdrawn?' },
+      { planetName: 'TRAPPIST-1 e', savedAt: '2027-01-06T07:00:00.000Z', note: NOTE },
+    ])
   })
 
   test('opens in the app with no download', async () => {

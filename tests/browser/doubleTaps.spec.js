@@ -46,6 +46,21 @@ test('a double tap on a bin removes one planet', async ({ app, page }) => {
   await expect(page.getByTestId('saved-row')).toHaveCount(2)
 })
 
+test('a double tap on Keep editing does not reach Delete', async ({ app, page }) => {
+  const text = 'x'.repeat(501)
+  await app.openPlanet('K2-18 b')
+  await app.writeNote('mine')
+  await app.button('Note').tap()
+  await page.getByRole('textbox').fill(text)
+  // Only in a window this low does the one lie over the other.
+  await page.setViewportSize({ width: 390, height: 170 })
+  await app.button('Delete').evaluate((button) => button.scrollIntoView())
+  const deleteButton = await app.button('Delete').boundingBox()
+  await app.button('Close').tap()
+  await doubleTap(page, await overlap(app.button('Keep editing'), deleteButton))
+  await expect(page.getByRole('textbox')).toHaveValue(text)
+})
+
 test('quick taps on one control, or on two places, all count', async ({ app, page }) => {
   const chip = page.getByRole('checkbox').first()
   const toggle = page.getByRole('switch')

@@ -69,3 +69,71 @@ test('a note outlives its planet', async ({ app, archive }) => {
   await app.button(`Remove ${name}`).tap()
   await expect(app.text('No saved planets yet — tap the star on any planet.')).toBeVisible()
 })
+
+test('unstarring a planet opened from Saved asks, and can be undone', async ({ app, page }) => {
+  await app.launch()
+  await saveWithNote(app, 'K2-18 b', 'mine')
+  await app.openTab('Saved')
+  await app.row('K2-18 b').tap()
+  await app.button('Remove from saved').tap()
+  await app.button('Remove planet and note').tap()
+  await app.goBack()
+  await expect(page.getByTestId('saved-row')).toHaveCount(0)
+  await app.button('Undo').tap()
+  await expect(app.row('K2-18 b')).toContainText('mine')
+})
+
+test('the field fills the free height, and its draft outlasts a reload', async ({ app, page }) => {
+  await app.launch()
+  await app.openPlanet('K2-18 b')
+  await app.button('Note').tap()
+  await page.getByRole('textbox').fill('half a thought')
+  expect((await page.getByRole('textbox').boundingBox()).height).toBeGreaterThan(600)
+  await expect(app.button('Delete')).toBeInViewport({ ratio: 1 })
+  await page.reload()
+  await app.openPlanet('K2-18 b')
+  await app.button('Note').tap()
+  await expect(page.getByRole('textbox')).toHaveValue('half a thought')
+})
+
+test.describe('a long Saved', () => {
+  const names = SAMPLE_ROWS.map((row) => row.pl_name).filter((name) => name !== 'K2-18 b')
+
+  test.beforeEach(async ({ app, page }) => {
+    await page.addInitScript((newestFirst) => {
+      newestFirst.forEach((name, age) => {
+        const record = { format: 1, savedAt: new Date(1e12 - age), note: 'mine' }
+        localStorage.setItem(`exoplanets:saved:${name}`, JSON.stringify(record))
+      })
+    }, names)
+    await app.launch()
+    await app.openTab('Saved')
+    await expect(async () => {
+      await page.getByTestId('saved-list').evaluate((list) => (list.scrollTop = 1e5))
+      await expect(app.row(names.at(-1))).toBeInViewport({ ratio: 1, timeout: 500 })
+    }).toPass({ timeout: 20_000 })
+  })
+
+  test('returns to its top on a tap of its tab', async ({ app }) => {
+    await app.openTab('Saved')
+    await expect(app.row(names[0])).toBeInViewport({ ratio: 1 })
+  })
+
+  test('keeps its place, until there is a new row', async ({ app }) => {
+    await app.row(names.at(-1)).tap()
+    await app.goBack()
+    await expect(app.row(names.at(-1))).toBeInViewport()
+    await app.openTab('Explore')
+    await saveWithNote(app, 'K2-18 b', 'new')
+    await app.openTab('Saved')
+    await expect(app.row('K2-18 b')).toBeInViewport({ ratio: 1 })
+  })
+
+  test('shows its last row above the toast', async ({ app, page }) => {
+    await app.button(`Remove ${names.at(-1)}`).tap()
+    const toast = await page.getByRole('alert').boundingBox()
+    await page.getByTestId('saved-list').evaluate((list) => (list.scrollTop = 1e5))
+    const { y, height } = await app.row(names.at(-2)).boundingBox()
+    expect(y + height).toBeLessThan(toast.y)
+  })
+})

@@ -52,7 +52,7 @@ test.each(['failAfter', 'killAfter'])(
       const expected = reason === null ? fresh.catalogue : old.catalogue
       expect(contentOf(await openCatalogue(nextLaunch))).toBe(contentOf(expected))
       expect(generationsIn(nextLaunch).size).toBe(1)
-      expect((await readSaved(nextLaunch)).records).toEqual([NOTE])
+      expect(await readSaved(nextLaunch)).toEqual([NOTE])
       if (store.writesLeft >= 0) break
     }
     expect(outcomes).toEqual(new Set(['storage', null]))
@@ -83,7 +83,7 @@ test.each([
     await installCatalogue(store, SAMPLE_ROWS)
     expect((await openCatalogue(store)).meta.planetCount).toBe(SAMPLE_ROWS.length)
     expect(generationsIn(store).size).toBe(1)
-    expect((await readSaved(store)).records).toEqual([NOTE])
+    expect(await readSaved(store)).toEqual([NOTE])
   }
 })
 

@@ -34,4 +34,5 @@ export const HOSTS = {
 }
 
 /** The keys that docs/storage.md describes. */
-export const DOCUMENTED_KEY = /^exoplanets:(meta|saved:.+|catalogue:\d+:(list|planets|cache):\d+)$/
+export const DOCUMENTED_KEY =
+  /^exoplanets:(meta|(saved|draft):.+|catalogue:\d+:(list|planets|cache):\d+)$/

@@ -6,7 +6,6 @@ import { useCatalogue } from '../../state/catalogue.js'
 import { useFilters } from '../../state/filters.js'
 import { useSaved } from '../../state/saved.js'
 import { useToast } from '../../state/toast.js'
-import { useUndo } from '../../state/undo.js'
 import { archive } from './fakeArchive.js'
 
 export { archive }
@@ -33,7 +32,7 @@ export const settle = () => pass(50)
 
 /** Starts the whole app, with nothing in memory and whatever is in storage. */
 export async function launchApp() {
-  for (const store of [useCatalogue, useFilters, useSaved, useToast, useUndo]) {
+  for (const store of [useCatalogue, useFilters, useSaved, useToast]) {
     store.setState(store.getInitialState(), true)
   }
   render(<App />)

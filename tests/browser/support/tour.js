@@ -41,6 +41,9 @@ export async function tour({ app, page, archive }, visit) {
   await stop('discard question', app.button('Discard'))
   await app.button('Keep editing').tap()
   await app.button('Save').tap()
+  await app.button('Remove from saved').tap()
+  await stop('unstar question', app.button('Keep'))
+  await app.button('Keep').tap()
   await app.goBack()
 
   await app.openTab('Saved')

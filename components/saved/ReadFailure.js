@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next'
+
+import { loadSaved } from '../../state/saved.js'
+import { Button } from '../Button.js'
+import { Message } from '../Message.js'
+
+export function ReadFailure() {
+  const { t } = useTranslation()
+  return (
+    <Message icon='alert-circle-outline' text={t('saved.loadFailed')}>
+      <Button label={t('retry')} icon='refresh' onPress={loadSaved} />
+    </Message>
+  )
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { useSavedPlanets } from '../../state/saved.js'
+import { Panel } from '../Panel.js'
+import { Body } from '../Typography.js'
+
+/** Every saved planet with its whole note, to read while there is no catalogue. */
+export function SavedNotes() {
+  const { t } = useTranslation()
+  const records = useSavedPlanets()
+  if (records.length === 0) return null
+  return (
+    <View className='px-4 pb-4'>
+      <Panel title={t('saved.yours')}>
+        {records.map(({ planetName, note }) => (
+          <View key={planetName} className='gap-1 border-t border-white/10 pt-3'>
+            <Body className='font-semibold'>{planetName}</Body>
+            {note && (
+              <Body selectable className='text-sm'>
+                {note}
+              </Body>
+            )}
+          </View>
+        ))}
+      </Panel>
+    </View>
+  )
+}

@@ -1,0 +1,17 @@
+/** `[planet name, value]` for each key that starts with `prefix`. */
+export async function readPrefixed(store, prefix) {
+  const keys = (await store.getAllKeys()).filter((key) => key.startsWith(prefix))
+  const entries = keys.length > 0 ? await store.multiGet(keys) : []
+  return entries.map(([key, value]) => [key.slice(prefix.length), value ?? ''])
+}
+
+const STRING_SO_FAR = /^(?:[^"\\\x00-\x1f]|\\["\\/bfnrt]|\\u[\da-fA-F]{4})*/
+const HALF_AN_EMOJI = /[\ud800-\udbff]$/
+
+/** As much of a text field as can be read from JSON that may be cut short or garbled. */
+export function survivingField(json, field) {
+  const opening = new RegExp(`"${field}"\\s*:\\s*"`).exec(json)
+  if (!opening) return ''
+  const [readable] = STRING_SO_FAR.exec(json.slice(opening.index + opening[0].length))
+  return JSON.parse(`"${readable}"`).replace(HALF_AN_EMOJI, '')
+}
