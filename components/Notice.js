@@ -8,7 +8,7 @@ export function Notice({ text, isError = false }) {
   return (
     <View
       role={isError ? 'alert' : undefined}
-      className='flex-row items-center gap-3 rounded-lg bg-panel/70 px-4 py-3'
+      className='flex-row items-center gap-3 self-stretch rounded-lg bg-panel/70 px-4 py-3'
     >
       <Icon name='alert-circle' color={isError ? colors.danger : colors.fair} />
       <Body className='flex-1 text-sm'>{text}</Body>

@@ -140,5 +140,6 @@ export default {
     title: 'Something went wrong',
     text: 'Your saved planets and notes are still on this device. No report was sent.',
     restart: 'Restart',
+    downloadAgain: 'Download the catalogue again',
   },
 }

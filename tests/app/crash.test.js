@@ -1,0 +1,30 @@
+import { act, screen } from '@testing-library/react-native'
+import { reloadAppAsync } from 'expo'
+
+import { useCatalogue } from '../../state/catalogue.js'
+import { archive, launchApp, press, storage } from '../support/renderApp.js'
+import { storedNote, storeNotes } from '../support/saved.js'
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }))
+
+const generation = async () => JSON.parse(await storage.getItem('exoplanets:meta')).generation
+
+test('after a crash a new download is on offer, and restarts the app once it is in', async () => {
+  await storeNotes({ 'K2-18 b': 'mine' })
+  await launchApp()
+  const before = await generation()
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {})
+  act(() => useCatalogue.setState({ list: {} }))
+  log.mockRestore()
+
+  archive.isOffline = true
+  await press('Download the catalogue again')
+  expect(screen.getByText('The archive could not be reached.')).toBeOnTheScreen()
+  expect(reloadAppAsync).not.toHaveBeenCalled()
+
+  archive.isOffline = false
+  await press('Download the catalogue again')
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1)
+  expect(await generation()).not.toBe(before)
+  expect(await storedNote('K2-18 b')).toBe('mine')
+})
