@@ -1,5 +1,5 @@
 import { describeVisual } from '../globe/visual.js'
-import { scoreInputs } from '../habitability/score.js'
+import { scorePlanet } from '../habitability/score.js'
 import { resolveInputs } from '../planet/inputs.js'
 import { portraitOf } from '../planet/portrait.js'
 
@@ -10,7 +10,7 @@ import { portraitOf } from '../planet/portrait.js'
 export function assessPlanet(planet) {
   const inputs = resolveInputs(planet)
   const portrait = portraitOf(planet, inputs)
-  const score = scoreInputs(inputs)
+  const score = scorePlanet(planet, inputs, portrait)
   const visual = describeVisual(planet.name, inputs, score.atmosphereScore)
   return { planet, inputs, portrait, score, visual }
 }

@@ -14,8 +14,5 @@ export const CLASS_LABELS = {
   unknown: 'Insufficient data',
 }
 
-/**
- * Scores resolved inputs: the four factors, the unrounded `output`, the `total` from 0 to 100 and
- * the `verdict`, a key of CLASS_LABELS. With too little known, output and total are null.
- */
-export const { scoreInputs } = scorer
+/** Gives the Score of a Planet, from it, its Inputs and its Portrait. */
+export const { scorePlanet } = scorer

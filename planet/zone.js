@@ -20,7 +20,7 @@ const EARLY_MARS = [0.32, 5.547e-5, 1.526e-9, -2.874e-12, -5.011e-16]
  */
 export function habitableZone(starTeffK) {
   const offset = clamp(starTeffK ?? SUN_TEFF_K, COOLEST_FITTED_K, HOTTEST_FITTED_K) - FIT_CENTRE_K
-  const limit = (terms) => terms.reduceRight((sum, term) => sum * offset + term, 0)
+  const limit = (c) => c[0] + offset * (c[1] + offset * (c[2] + offset * (c[3] + offset * c[4])))
   return {
     optimistic: { inner: limit(RECENT_VENUS), outer: limit(EARLY_MARS) },
     conservative: { inner: limit(RUNAWAY_GREENHOUSE), outer: limit(MAXIMUM_GREENHOUSE) },
@@ -39,7 +39,7 @@ export function zoneBasis(starTeffK) {
 }
 
 // The two outer limits lie within a measurement's error of each other, so the cold edge is widened.
-const COLD_EDGE_WIDTH = 1.2
+export const COLD_EDGE_WIDTH = 1.2
 
 const WIDEST = {
   inner: habitableZone(HOTTEST_FITTED_K).optimistic.inner,

@@ -3,12 +3,11 @@
 // The file is only measured, never trained on.
 import { writeFileSync } from 'node:fs'
 
-import { planetFromRow } from '../planet/record.js'
-import { resolveInputs } from '../planet/inputs.js'
 import { createScorer } from '../habitability/scorer.js'
 import { runCommand } from './command.js'
 import { loadRows } from './standIn/rows.js'
-import { compareWithLabels, heldOutInputs } from './training/evaluate.js'
+import { compareWithLabels, heldOutPlanets } from './training/evaluate.js'
+import { prepareRow } from './training/population.js'
 import { RECIPE, trainWeights } from './training/trainWeights.js'
 
 const WEIGHTS_FILE = new URL('../habitability/model/weights.json', import.meta.url)
@@ -23,15 +22,15 @@ function report(title, measures) {
 
 await runCommand(() => {
   const file = process.argv[2]
-  const fileInputs = file && loadRows(file).map((row) => resolveInputs(planetFromRow(row)))
+  const filePlanets = file && loadRows(file).map(prepareRow)
 
   console.log(`Training on ${RECIPE.planetCount} generated planets, from seed ${RECIPE.seed}…`)
   const weights = trainWeights(RECIPE)
-  const { scoreInputs, modelVersion, isFallback } = createScorer(weights)
+  const { scorePlanet, modelVersion, isFallback } = createScorer(weights)
   if (isFallback) throw new Error('Training gave unusable weights, so the old ones are kept.')
   writeFileSync(WEIGHTS_FILE, `${JSON.stringify(weights)}\n`)
   console.log(`Wrote ${modelVersion} to habitability/model/weights.json`)
 
-  report('Held-out generated planets', compareWithLabels(scoreInputs, heldOutInputs()))
-  if (file) report(file, compareWithLabels(scoreInputs, fileInputs))
+  report('Held-out generated planets', compareWithLabels(scorePlanet, heldOutPlanets()))
+  if (file) report(file, compareWithLabels(scorePlanet, filePlanets))
 })

@@ -1,56 +1,79 @@
-import { SUN_TEFF_K } from '../../planet/solarSystem.js'
-import { COOLEST_FITTED_K, HOTTEST_FITTED_K } from '../../planet/zone.js'
+import { rockyRadius } from '../../planet/inputs.js'
+import { markFromMassAndRadius, massMark, radiusMark } from '../../planet/marks.js'
+import { hasDeadStar, hasGround } from '../../planet/portrait.js'
+import { WIDTH } from '../../planet/portrait/body.js'
+import { COOLEST_FITTED_K, habitableZone } from '../../planet/zone.js'
+
+const { log } = Math
 
 /**
- * How each value reaches the network. It is held between `lowest` and `highest`, the range that
- * training covers, and measured from `typical` in steps of `step`, on a log scale where `isLog`.
- * A missing value stands at `typical` and raises the flag `<name>Missing`.
+ * What each part of the network reads. Every feature is 0 for Earth, and measures a way of falling
+ * short of it. The last two of each are flags, 0 or 1.
  */
-const linear = (lowest, typical, highest, step) => ({
-  lowest,
-  typical,
-  highest,
-  step,
-  isLog: false,
-})
-const logarithmic = (...range) => ({ ...linear(...range), isLog: true })
-const FACTOR = linear(0, 0.5, 1, 0.5)
-
-export const SCALES = {
-  starlight: logarithmic(0.001, 0.7, 1000, 0.5),
-  starTeffK: linear(COOLEST_FITTED_K, SUN_TEFF_K, HOTTEST_FITTED_K, 2000),
-  eqTempK: logarithmic(50, 250, 1500, 0.25),
-  radius: logarithmic(0.1, 1.2, 20, 0.3),
-  temperatureScore: FACTOR,
-  sizeScore: FACTOR,
-  atmosphereScore: FACTOR,
-  stellarScore: FACTOR,
+export const FEATURES = {
+  zone: ['towardsWarm', 'towardsCold', 'temperatureShortfall', 'isEstimate', 'isInDoubt'],
+  surface: ['logRadius', 'sizeShortfall', 'isEstimate', 'isGassy', 'isInDoubt'],
+  setting: ['airShortfall', 'starShortfall', 'isMassEstimate', 'isStarDead', 'isStarGiant'],
 }
 
-export const FEATURE_NAMES = Object.keys(SCALES).flatMap((name) => [name, `${name}Missing`])
+/** How far inside each edge of the zone its feature starts to rise, as a logarithm of starlight. */
+export const EDGE_REACH = 0.55
 
-function writerOf(name) {
-  const { lowest, typical, highest, step, isLog } = SCALES[name]
-  const slot = FEATURE_NAMES.indexOf(name)
-  return (features, value) => {
-    const known = value ?? typical
-    const held = known < lowest ? lowest : known > highest ? highest : known
-    features[slot] = (isLog ? Math.log(held / typical) : held - typical) / step
-    features[slot + 1] = value === null ? 1 : 0
-  }
+// Under more light than this no star's zone is near, so one stands for all and the fit is spared.
+const BLAZING_LIGHT = 8
+const DIMMEST_ZONE = habitableZone(COOLEST_FITTED_K)
+
+/** A factor that cannot be computed counts as half marks. */
+const shortfall = (factor) => 1 - (factor ?? 0.5)
+
+export function zoneBranchOf({ insolationEarth }, { isStarlightRough }) {
+  if (insolationEarth !== null) return 'listedZone'
+  return isStarlightRough ? 'roughZone' : 'derivedZone'
 }
 
-const write = Object.fromEntries(Object.keys(SCALES).map((name) => [name, writerOf(name)]))
+// Each of these hands its five features to `branch`, so that scoring a planet makes no array.
 
-/** Fills `features` in the order of FEATURE_NAMES. It runs for every planet, so it has no loop. */
-export function writeFeatures(features, inputs, factors) {
-  write.starlight(features, inputs.starlight)
-  write.starTeffK(features, inputs.starTeffK)
-  write.eqTempK(features, inputs.eqTempK)
-  write.radius(features, inputs.radius)
-  write.temperatureScore(features, factors.temperatureScore)
-  write.sizeScore(features, factors.sizeScore)
-  write.atmosphereScore(features, factors.atmosphereScore)
-  write.stellarScore(features, factors.stellarScore)
-  return features
+export function readZone(branch, planet, { starlight, starTeffK }, { climate }, factors) {
+  const temperatureShortfall = shortfall(factors.temperatureScore)
+  if (starlight === null) return branch(0, 0, temperatureShortfall, 1, 1)
+  const { optimistic } = starlight > BLAZING_LIGHT ? DIMMEST_ZONE : habitableZone(starTeffK)
+  const towardsWarm = EDGE_REACH + log(starlight / optimistic.inner)
+  const towardsCold = EDGE_REACH + log(optimistic.outer / starlight)
+  return branch(
+    towardsWarm > 0 ? towardsWarm : 0,
+    towardsCold > 0 ? towardsCold : 0,
+    temperatureShortfall,
+    planet.insolationEarth === null ? 1 : 0,
+    climate === 'unknown' || climate === 'glowing' ? 1 : 0
+  )
+}
+
+/** Whether a planet without ground is a giant, or was weighed and is too light to be anything but gas. */
+function isGassy(planet, portrait) {
+  if (portrait.body === 'giant') return true
+  if (hasGround(portrait)) return false
+  const { radiusEarth, massEarth } = planet
+  if (massEarth === null || radiusEarth <= WIDTH.needsGas * rockyRadius(massEarth)) return false
+  const mark = markFromMassAndRadius(massMark(planet), radiusMark(planet))
+  return mark === null || mark === 'atMost'
+}
+
+export function readSurface(branch, planet, { radius }, portrait, factors) {
+  return branch(
+    radius === null ? 0 : log(radius),
+    shortfall(factors.sizeScore),
+    planet.radiusEarth === null || radiusMark(planet) !== null ? 1 : 0,
+    isGassy(planet, portrait) ? 1 : 0,
+    portrait.body === 'unknown' ? 1 : 0
+  )
+}
+
+export function readSetting(branch, planet, portrait, factors) {
+  return branch(
+    shortfall(factors.atmosphereScore),
+    shortfall(factors.stellarScore),
+    planet.massEarth === null || massMark(planet) !== null ? 1 : 0,
+    hasDeadStar(portrait) ? 1 : 0,
+    portrait.star === 'giant' ? 1 : 0
+  )
 }

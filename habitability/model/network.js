@@ -1,65 +1,56 @@
 import chunk from 'lodash/chunk.js'
 import mapValues from 'lodash/mapValues.js'
 
-import { FEATURE_NAMES, writeFeatures } from './features.js'
+import { FEATURES, readSetting, readSurface, readZone, zoneBranchOf } from './features.js'
 
-/** Each branch reads two values, each with the flag that says it is missing. */
-const branch = (first, second, units) => ({
-  features: [first, second].flatMap((name) => [name, `${name}Missing`]),
-  units,
-})
+const { exp } = Math
 
 /**
- * The classifier is a product of small networks, each answering one question. A giant therefore
- * scores nothing however mild its orbit, and no network has to learn that.
+ * The classifier is a product of three small networks, each answering one question. A giant
+ * therefore scores nothing however mild its orbit, and the card can show each answer. Which of the
+ * zone's branches answers depends on how well the starlight is known.
  */
 export const BRANCHES = {
-  zone: branch('starlight', 'starTeffK', 10),
-  roughZone: branch('starlight', 'starTeffK', 10),
-  climate: branch('eqTempK', 'temperatureScore', 6),
-  surface: branch('radius', 'sizeScore', 4),
-  setting: branch('atmosphereScore', 'stellarScore', 3),
+  listedZone: { features: FEATURES.zone, units: 9 },
+  derivedZone: { features: FEATURES.zone, units: 9 },
+  roughZone: { features: FEATURES.zone, units: 9 },
+  surface: { features: FEATURES.surface, units: 9 },
+  setting: { features: FEATURES.setting, units: 2 },
 }
 
-/** A unit has a bias, a weight for each of the four features, and an output weight. */
+/** A unit has a bias, and a weight for each of its branch's five features. */
 export const UNIT_SIZE = 6
 
 // No trained weight comes near this, and below it no sum can overflow.
 const LARGEST_WEIGHT = 1000
 
-export const slotsOf = ({ features }) => features.map((name) => FEATURE_NAMES.indexOf(name))
-
-export const sigmoid = (logit) => 1 / (1 + Math.exp(-logit))
-
 /**
- * One branch, as a function from features to log-odds. `weights` holds the output's bias and then
- * each unit. A unit gives the square of its sum, or nothing below zero: smooth, and cheap. The sum
- * is written out because Hermes has no compiler to unroll a loop.
+ * One branch, as a function from its features to a share between 0 and 1. Each unit is a ReLU that
+ * adds a cost, and the share is e^−cost. So nothing can gain, and a planet whose features are all 0
+ * keeps exactly 1 while no bias is positive.
+ *
+ * It runs for every planet, and Hermes has no compiler. So the sum is written out, and the last two
+ * features, which are flags, are added into the biases beforehand.
  */
-export function createBranch([outputBias, ...weights], [slotA, flagA, slotB, flagB]) {
-  const units = chunk(weights, UNIT_SIZE).map(([bias, a, noA, b, noB, output]) => ({
-    bias,
-    a,
-    noA,
-    b,
-    noB,
-    output,
-  }))
-  const { length } = units
-  return (features) => {
-    const a = features[slotA]
-    const b = features[slotB]
-    const isAMissing = features[flagA] !== 0
-    const isBMissing = features[flagB] !== 0
-    let logit = outputBias
-    for (let i = 0; i < length; i++) {
+export function createBranch(weights) {
+  const unitsUnder = (first, second) =>
+    chunk(weights, UNIT_SIZE).map(([bias, a, b, c, ifFirst, ifSecond]) => ({
+      bias: bias + first * ifFirst + second * ifSecond,
+      a,
+      b,
+      c,
+    }))
+  const unitsByFlags = [unitsUnder(0, 0), unitsUnder(1, 0), unitsUnder(0, 1), unitsUnder(1, 1)]
+  const count = weights.length / UNIT_SIZE
+  return (a, b, c, firstFlag, secondFlag) => {
+    const units = unitsByFlags[firstFlag + 2 * secondFlag]
+    let cost = 0
+    for (let i = 0; i < count; i++) {
       const unit = units[i]
-      let sum = unit.bias + unit.a * a + unit.b * b
-      if (isAMissing) sum += unit.noA
-      if (isBMissing) sum += unit.noB
-      if (sum > 0) logit += unit.output * sum * sum
+      const sum = unit.bias + unit.a * a + unit.b * b + unit.c * c
+      if (sum > 0) cost += sum
     }
-    return logit
+    return exp(-cost)
   }
 }
 
@@ -69,25 +60,23 @@ function fits(stored, { features, units }) {
   return (
     JSON.stringify(stored?.features) === JSON.stringify(features) &&
     Array.isArray(stored.weights) &&
-    stored.weights.length === 1 + units * UNIT_SIZE &&
+    stored.weights.length === units * UNIT_SIZE &&
     stored.weights.every(isWeight)
   )
 }
 
+/** Gives the three parts of a score, from a function of five features for each of the BRANCHES. */
+export const joinBranches = (branches) => (planet, inputs, portrait, factors) => ({
+  zone: readZone(branches[zoneBranchOf(planet, inputs)], planet, inputs, portrait, factors),
+  surface: readSurface(branches.surface, planet, inputs, portrait, factors),
+  setting: readSetting(branches.setting, planet, portrait, factors),
+})
+
 /**
- * Turns the content of a weights file into a function from inputs and factors to an output between
- * 0 and 1. Gives null unless the weights are whole and were trained for these features.
+ * Turns the content of a weights file into a function from a planet to the three parts of its
+ * score. Gives null unless the weights are whole and were trained for these features.
  */
 export function loadNetwork(stored) {
   if (!Object.keys(BRANCHES).every((name) => fits(stored?.[name], BRANCHES[name]))) return null
-
-  const features = new Float64Array(FEATURE_NAMES.length)
-  const { zone, roughZone, climate, surface, setting } = mapValues(BRANCHES, (shape, name) => {
-    const logitOf = createBranch(stored[name].weights, slotsOf(shape))
-    return () => sigmoid(logitOf(features))
-  })
-  return (inputs, factors) => {
-    writeFeatures(features, inputs, factors)
-    return (inputs.isStarlightRough ? roughZone() : zone()) * climate() * surface() * setting()
-  }
+  return joinBranches(mapValues(BRANCHES, (_, name) => createBranch(stored[name].weights)))
 }

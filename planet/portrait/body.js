@@ -7,7 +7,7 @@ import { GIANT_MASS, RADIUS } from '../thresholds.js'
  * A planet's width beside that of an Earth-like one of its mass. Unlike density, this allows for a
  * heavy planet squeezing itself. Pure iron is about 0.8, pure rock 1.07, and half water 1.26.
  */
-const WIDTH = { ironRich: 0.9, rock: 1.08, tooLightForRock: 1.15, needsGas: 1.35 }
+export const WIDTH = { ironRich: 0.9, rock: 1.08, tooLightForRock: 1.15, needsGas: 1.35 }
 
 /** No collision strips a heavy planet to its iron, and the heaviest all swell into giants. */
 function narrowestRadius(mass) {

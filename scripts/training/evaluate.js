@@ -1,12 +1,16 @@
-import { classify } from '../../habitability/scorer.js'
-import { computeLabel } from './labels.js'
+import { joinBranches } from '../../habitability/model/network.js'
+import { scorerWith } from '../../habitability/scorer.js'
+import { LABELS } from './labels.js'
 import { generatePlanets } from './population.js'
 
 const HELD_OUT = { seed: 1995, planetCount: 20_000 }
 
 /** Generated planets that training never sees. */
-export const heldOutInputs = () =>
-  generatePlanets(HELD_OUT.planetCount, HELD_OUT.seed).map(({ inputs }) => inputs)
+export const heldOutPlanets = (count = HELD_OUT.planetCount) =>
+  generatePlanets(count, HELD_OUT.seed)
+
+/** Scores by the labels' formula, in the network's place. */
+export const scoreByLabels = scorerWith(joinBranches(LABELS))
 
 /** A label of at least this many points counts as a contender: a hit or a near miss. */
 const CONTENDER_POINTS = 5
@@ -28,14 +32,15 @@ function orderAgreement(results) {
   return agreeing / pairs
 }
 
-/** How closely a scorer follows the labels on planets' resolved inputs. Errors are in points. */
-export function compareWithLabels(scoreInputs, allInputs) {
-  const results = allInputs.flatMap((inputs) => {
-    const score = scoreInputs(inputs)
+/** How closely a scorer follows the labels on prepared planets. Errors are in points. */
+export function compareWithLabels(scorePlanet, planets) {
+  const results = planets.flatMap(({ planet, inputs, portrait }) => {
+    const score = scorePlanet(planet, inputs, portrait)
     if (score.output === null) return []
-    const label = 100 * computeLabel(inputs, score)
+    const byLabels = scoreByLabels(planet, inputs, portrait)
+    const label = 100 * byLabels.output
     const points = 100 * score.output
-    const isSameClass = classify(Math.round(label), score) === score.verdict
+    const isSameClass = byLabels.verdict === score.verdict
     return [{ label, points, error: Math.abs(points - label), isSameClass }]
   })
   const contenders = results.filter(({ label }) => label >= CONTENDER_POINTS)

@@ -1,7 +1,7 @@
 import { planetFromRow } from '../../planet/record.js'
 import { computeFactors } from '../../habitability/factors.js'
-import { SCALES } from '../../habitability/model/features.js'
 import { resolveInputs, temperatureUnder } from '../../planet/inputs.js'
+import { portraitOf } from '../../planet/portrait.js'
 import { DAYS_PER_YEAR, SUN_TEFF_K } from '../../planet/solarSystem.js'
 import { seededRandom } from '../../utils/random.js'
 
@@ -9,7 +9,7 @@ import { seededRandom } from '../../utils/random.js'
 const GAP_RATES = {
   pl_rade: 0.15,
   pl_bmasse: 0.2,
-  pl_insol: 0.5,
+  pl_insol: 0.65,
   pl_eqt: 0.35,
   pl_orbsmax: 0.3,
   pl_orbper: 0.3,
@@ -24,6 +24,7 @@ const GAP_RATES = {
 const SHARE_NEAR_EDGES = 0.7
 /** Young giants glow with their own heat, and the archive mixes papers that disagree. */
 const SHARE_WITH_UNRELATED_TEMPERATURE = 0.2
+const SHARE_OF_ODD_STARS = 0.1
 
 function createDice(seed) {
   const random = seededRandom(seed)
@@ -35,18 +36,18 @@ function createDice(seed) {
     logBetween,
     chance: (share) => random() < share,
     scatter: (spread) => Math.exp(spread * normal()),
-    anywhere: ({ lowest, highest }) => logBetween(lowest, highest),
   }
 }
 
-/** A rough main-sequence star. */
+/** A rough main-sequence star, or now and then a white dwarf or a giant. */
 function drawStar(dice) {
   const teffK = dice.chance(0.95) ? dice.between(2300, 7400) : dice.logBetween(7000, 12000)
-  const radius = (teffK / SUN_TEFF_K) ** 1.8 * dice.scatter(0.2)
+  const dwarfRadius = (teffK / SUN_TEFF_K) ** 1.8 * dice.scatter(0.2)
+  const radius = dice.chance(SHARE_OF_ODD_STARS) ? dice.logBetween(0.005, 30) : dwarfRadius
   return {
     st_teff: teffK,
     st_rad: radius,
-    st_mass: radius * dice.scatter(0.1),
+    st_mass: dwarfRadius * dice.scatter(0.1),
     st_lum: Math.log10(radius ** 2 * (teffK / SUN_TEFF_K) ** 4),
     st_age: dice.chance(0.2) ? dice.between(0, 1) : dice.between(1, 14),
   }
@@ -54,12 +55,12 @@ function drawStar(dice) {
 
 function drawOrbit(dice, star) {
   const isNearEdge = dice.chance(SHARE_NEAR_EDGES)
-  const light = isNearEdge ? dice.logBetween(0.1, 4) : dice.anywhere(SCALES.starlight)
+  const light = isNearEdge ? dice.logBetween(0.1, 4) : dice.logBetween(0.001, 1000)
   const distanceAu = Math.sqrt(10 ** star.st_lum / light)
   return {
     pl_insol: light,
     pl_eqt: dice.chance(SHARE_WITH_UNRELATED_TEMPERATURE)
-      ? dice.anywhere(SCALES.eqTempK)
+      ? dice.logBetween(50, 1500)
       : temperatureUnder(light) * dice.scatter(0.08),
     pl_orbsmax: distanceAu,
     pl_orbper: DAYS_PER_YEAR * Math.sqrt(distanceAu ** 3 / star.st_mass),
@@ -69,7 +70,7 @@ function drawOrbit(dice, star) {
 
 function drawBody(dice) {
   const isNearEdge = dice.chance(SHARE_NEAR_EDGES)
-  const radius = isNearEdge ? dice.between(0.3, 3.4) : dice.anywhere(SCALES.radius)
+  const radius = isNearEdge ? dice.logBetween(0.25, 3.4) : dice.logBetween(0.1, 20)
   const usualMass = radius < 1.3 ? radius ** 3.6 : 1.6 * radius ** 1.8
   return { pl_rade: radius, pl_bmasse: usualMass * dice.scatter(0.8) }
 }
@@ -83,11 +84,15 @@ function drawRow(dice) {
   return row
 }
 
-/** Nameless generated planets, passed through the app's own mapping: `{ inputs, factors }` each. */
+/** All that scoring reads of an archive row, by the app's own mapping. */
+export function prepareRow(row) {
+  const planet = planetFromRow(row)
+  const inputs = resolveInputs(planet)
+  return { planet, inputs, portrait: portraitOf(planet, inputs), factors: computeFactors(inputs) }
+}
+
+/** Nameless generated planets, each as `prepareRow` gives it. */
 export function generatePlanets(count, seed) {
   const dice = createDice(seed)
-  return Array.from({ length: count }, () => {
-    const inputs = resolveInputs(planetFromRow(drawRow(dice)))
-    return { inputs, factors: computeFactors(inputs) }
-  })
+  return Array.from({ length: count }, () => prepareRow(drawRow(dice)))
 }

@@ -1,30 +1,35 @@
-import { FEATURE_NAMES, writeFeatures } from '../../habitability/model/features.js'
-import { BRANCHES } from '../../habitability/model/network.js'
+import mapValues from 'lodash/mapValues.js'
+
+import { BRANCHES, joinBranches } from '../../habitability/model/network.js'
 import { seededRandom } from '../../utils/random.js'
 import { fitBranch } from './fit.js'
-import { LABEL_PARTS } from './labels.js'
+import { LABELS } from './labels.js'
 import { generatePlanets } from './population.js'
 
 /** The settings that give the bundled weights. */
-export const RECIPE = { seed: 2014, planetCount: 30_000, starts: 8, steps: 200 }
+export const RECIPE = { seed: 2014, planetCount: 60_000, starts: 14, steps: 30 }
 
 const STORED_DECIMALS = 5
 
-/** Trains every branch on its part of the label, and returns the content of a weights file. */
+/** For each branch, the features that the planets give it, with their labels. */
+function examplesFrom(planets) {
+  const examples = mapValues(BRANCHES, () => [])
+  const record = (label, name) => {
+    return (...features) => examples[name].push({ features, label: label(...features) })
+  }
+  const recordParts = joinBranches(mapValues(LABELS, record))
+  for (const { planet, inputs, portrait, factors } of planets) {
+    recordParts(planet, inputs, portrait, factors)
+  }
+  return examples
+}
+
+/** Trains every branch on its label, and returns the content of a weights file. */
 export function trainWeights({ seed, planetCount, starts, steps }) {
-  const planets = generatePlanets(planetCount, seed).map(({ inputs, factors }) => ({
-    inputs,
-    factors,
-    features: writeFeatures(new Float64Array(FEATURE_NAMES.length), inputs, factors),
-  }))
-  const trained = Object.entries(BRANCHES).map(([name, branch]) => {
-    const examples = planets.map(({ inputs, factors, features }) => ({
-      features,
-      label: LABEL_PARTS[name](inputs, factors),
-    }))
-    const fitted = fitBranch(branch, examples, { starts, steps, random: seededRandom(seed) })
+  const examples = examplesFrom(generatePlanets(planetCount, seed))
+  return mapValues(BRANCHES, (branch, name) => {
+    const fitted = fitBranch(branch, examples[name], { starts, steps, random: seededRandom(seed) })
     const weights = fitted.map((weight) => Number(weight.toFixed(STORED_DECIMALS)))
-    return [name, { features: branch.features, weights }]
+    return { features: branch.features, weights }
   })
-  return Object.fromEntries(trained)
 }

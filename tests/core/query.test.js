@@ -3,8 +3,7 @@ import * as fc from 'fast-check'
 import { createList } from '../../catalogue/list.js'
 import { selectPlanets } from '../../catalogue/search/select.js'
 import { orderBy, SORTS } from '../../catalogue/search/sorts.js'
-import { resolveInputs } from '../../planet/inputs.js'
-import { scoreInputs } from '../../habitability/score.js'
+import { assessPlanet } from '../../catalogue/assessment.js'
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
 import { syntheticRows } from '../../scripts/standIn/syntheticRows.js'
 import { finderFor, rowsNamed, tableOfRows } from '../support/catalogue.js'
@@ -39,7 +38,7 @@ test('missing values sort last, and ties by name', () => {
 
 test('the score sorts on the unrounded output, with the unscored last', () => {
   const outputs = finderFor(ROWS)({ sort: 'score' })
-    .map((name) => scoreInputs(resolveInputs(findPlanet(name, ROWS))).output)
+    .map((name) => assessPlanet(findPlanet(name, ROWS)).score.output)
     .map((output) => output ?? -1)
   expect(outputs.at(-1)).toBe(-1)
   expect(outputs).toEqual([...outputs].sort((a, b) => b - a))

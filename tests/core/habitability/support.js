@@ -4,7 +4,7 @@ import { planetFromRow } from '../../../planet/record.js'
 import { explainScore } from '../../../habitability/explain/card.js'
 import { resolveInputs } from '../../../planet/inputs.js'
 import { describeResult } from '../../../habitability/result.js'
-import { scoreInputs } from '../../../habitability/score.js'
+import { assessPlanet } from '../../../catalogue/assessment.js'
 import { i18n } from '../../../localization/i18n.js'
 import { detailsOf } from '../../support/catalogue.js'
 
@@ -22,7 +22,8 @@ export const VENUS = sunPlanet(0.95, 0.815, 1.91, 0.007)
 export const JUPITER = sunPlanet(11.2, 318, 0.037, 0.049)
 
 export const inputsOf = (row) => resolveInputs(planetFromRow(row))
-export const scoreOf = (row) => scoreInputs(inputsOf(row))
+export const assess = (row) => assessPlanet(planetFromRow({ pl_name: 'Test b', ...row }))
+export const scoreOf = (row) => assess(row).score
 export const resultOf = (row) => describeResult(detailsOf(row), i18n.t)
 export const explanationOf = (row) => explainScore(detailsOf(row), i18n.t)
 
