@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { activeMethods } from '../../catalogue/search/select.js'
 import { clearFilters } from '../../state/filters.js'
-import { Button } from '../Button.js'
+import { Tappable } from '../Tappable.js'
 import { Body } from '../Typography.js'
 
 /**
@@ -20,16 +20,23 @@ export function ActiveFilters({ selection: { list, query, rows } }) {
   return (
     <View
       testID='active-filters'
-      className='min-h-14 flex-row items-center gap-3 border-t border-panel bg-sheet px-4 py-1.5'
+      className='min-h-14 flex-row items-center gap-2 border-t border-panel bg-sheet px-4 py-1'
     >
       <Body className='flex-1 text-sm' numberOfLines={2}>
         {t('explore.activeFilters', { count: names.length, filters: names.join(', ') })}
       </Body>
       {/* An empty list has this button in its own message. */}
       {rows.length > 0 && (
-        <View className='max-w-[50%]'>
-          <Button label={t('explore.clearFilters')} onPress={clearFilters} />
-        </View>
+        <Tappable
+          role='button'
+          aria-label={t('explore.clearFilters')}
+          onPress={clearFilters}
+          className='min-h-11 max-w-[40%] justify-center active:opacity-60'
+        >
+          <Body className='rounded-lg bg-raised px-2.5 py-2 text-center text-sm font-semibold'>
+            {t('explore.clearFilters')}
+          </Body>
+        </Tappable>
       )}
     </View>
   )

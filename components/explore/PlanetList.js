@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native'
-import { useCallback, useEffect, useRef } from 'react'
+import { useCallback, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { List } from '../List.js'
@@ -16,9 +16,6 @@ export function PlanetList({ selection, onOpen }) {
 
   const view = useRef(null)
   useScrollToTop(view)
-  useEffect(() => {
-    view.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [query])
 
   const showsYear = query.sort === 'year'
   const renderRow = useCallback(
@@ -38,6 +35,7 @@ export function PlanetList({ selection, onOpen }) {
     <List
       ref={view}
       testID='planet-list'
+      subject={query}
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={<ListControls count={rows.length} />}

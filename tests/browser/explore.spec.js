@@ -1,5 +1,6 @@
 import { fullSizeSample } from '../../scripts/standIn/rows.js'
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
+import { seededRandom } from '../../utils/random.js'
 import { expect, test } from './support/fixtures.js'
 import { centreOf } from './support/touch.js'
 
@@ -73,3 +74,83 @@ test('the list mounts under 60 rows and keeps its place', async ({ app, page, ar
   await expect(app.row('Synthetic-1 b')).toBeInViewport()
   await expect(app.searchBox).toBeFocused()
 })
+
+test('a filter stays in view when its chip and the list are scrolled away', async ({
+  app,
+  page,
+  archive,
+}) => {
+  archive.rows = fullSizeSample()
+  await app.launch()
+  await chip(page, 'Imaging').tap()
+  await page.getByTestId('planet-list').evaluate((view) => (view.scrollTop = 1e6))
+  await expect(app.text('Filter: Imaging')).toBeInViewport({ ratio: 1 })
+  await expect(app.button('Clear filters')).toBeInViewport({ ratio: 1 })
+  await app.button('Clear filters').tap()
+  await expect(app.count).toHaveText('6,123 planets')
+})
+
+for (const [cover, leave, comeBack] of [
+  ['a planet', (app) => app.rows.nth(5).dispatchEvent('click'), (app) => app.goBack()],
+  ['another tab', (app) => app.openTab('Saved'), (app) => app.openTab('Explore')],
+]) {
+  test(`a search that lands under ${cover} returns to its top`, async ({ app, page, archive }) => {
+    archive.rows = fullSizeSample()
+    await page.clock.install()
+    await app.launch()
+    const list = page.getByTestId('planet-list')
+    await list.evaluate((view) => (view.scrollTop = 3e4))
+    await expect(app.rows.first()).toHaveText(/^\W*Synthetic/)
+
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000)
+    await app.searchBox.fill('synthetic')
+    await leave(app)
+    await page.clock.runFor(100)
+    await expect(app.searchBox).toBeHidden()
+    await page.clock.resume()
+    await page.clock.runFor(1000)
+    await comeBack(app)
+    await expect(app.row('Synthetic-1 b')).toBeInViewport()
+  })
+}
+
+/** Runs in the page: jumps to a share of the list, and waits until rows are in view there. */
+async function jumpAndSeeRows(share) {
+  const list = document.querySelector('[data-testid=planet-list]')
+  list.scrollTop = share * list.scrollHeight
+  const { left, top, width, height } = list.getBoundingClientRect()
+  const isRowAt = (y) =>
+    document.elementFromPoint(left + width / 2, y).closest('[data-testid=planet-row]') !== null
+  for (let frame = 0; frame < 300; frame++) {
+    await new Promise(requestAnimationFrame)
+    if (frame > 1 && (isRowAt(top + height / 2) || isRowAt(top + height / 2 + 12))) return true
+  }
+  return false
+}
+
+for (const textSize of ['100%', '200%']) {
+  test(`no jump leaves a small list blank, with text at ${textSize}`, async ({
+    app,
+    page,
+    archive,
+  }) => {
+    // Some runs of rows are far taller than the rest.
+    archive.rows = fullSizeSample().map((row) =>
+      row.disc_year % 3 === 0 ? { ...row, hostname: 'A host whose name needs several lines' } : row
+    )
+    await page.setViewportSize({ width: 320, height: 568 })
+    await page.emulateMedia({ reducedMotion: 'reduce' })
+    await app.launch()
+    await page.evaluate((size) => (document.documentElement.style.fontSize = size), textSize)
+
+    const random = seededRandom(14)
+    for (const sort of ['Year', 'Name', 'Year', 'Distance', 'Year', 'Score', 'Year']) {
+      await page.getByRole('radio', { name: sort }).dispatchEvent('click')
+      for (const share of [0.95, ...Array.from({ length: 5 }, random), 0.9]) {
+        expect(await page.evaluate(jumpAndSeeRows, 0.01 + share * 0.98), `${sort} ${share}`).toBe(
+          true
+        )
+      }
+    }
+  })
+}
