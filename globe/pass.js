@@ -25,6 +25,18 @@ void main() {
 
 const declare = ([name, value]) => `uniform ${Array.isArray(value) ? 'vec3' : 'float'} ${name};`
 
+/** Links now, since its questions to the driver would later wait behind whatever is being baked. */
+function link(renderer, scene, camera, material) {
+  const gl = renderer.getContext()
+  renderer.compile(scene, camera)
+  const linked = renderer.properties.get(material).currentProgram
+  if (!gl.getProgramParameter(linked.program, gl.LINK_STATUS)) {
+    const logs = [linked.vertexShader, linked.fragmentShader].map((it) => gl.getShaderInfoLog(it))
+    throw new Error([gl.getProgramInfoLog(linked.program), ...logs].join('\n'))
+  }
+  linked.getUniforms()
+}
+
 /**
  * One draw call: a shader run over a rectangle. `traits` are numbers and colours that stay fixed,
  * and are declared for the shader. `inputs` are the first values of the uniforms that it declares.
@@ -47,9 +59,7 @@ export function createPass(renderer, { vertex = WHOLE_TARGET, fragment, traits, 
   const scene = new Scene().add(mesh)
   const camera = new Camera()
   scene.matrixWorldAutoUpdate = camera.matrixWorldAutoUpdate = false
-  // Linking asks the driver questions, which would later wait behind whatever was being baked.
-  renderer.compile(scene, camera)
-  renderer.properties.get(material).currentProgram.getUniforms()
+  link(renderer, scene, camera, material)
 
   return {
     uniforms: material.uniforms,

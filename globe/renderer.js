@@ -13,13 +13,19 @@ const canvasOf = (gl) => ({
   removeEventListener() {},
 })
 
-/** A renderer that clears to transparent, and throws when the driver refuses a shader. */
+/** A browser's GLView frees its context through this extension. */
+const NEEDED_EXTENSION = 'WEBGL_lose_context'
+
+/**
+ * A renderer that clears to transparent, and asks the driver little: each question stops
+ * JavaScript until the GPU's thread answers. So three gets none of the extensions that it would
+ * switch on and never use, and reads no shader's log. A pass checks its own program.
+ */
 export function createRenderer(gl) {
+  const getExtension = gl.getExtension.bind(gl)
+  gl.getExtension = (name) => (name === NEEDED_EXTENSION ? getExtension(name) : null)
   const renderer = new Renderer({ canvas: canvasOf(gl), alpha: true })
   renderer.sortObjects = false
-  renderer.debug.onShaderError = (_, program, vertex, fragment) => {
-    const logs = [vertex, fragment].map((shader) => gl.getShaderInfoLog(shader))
-    throw new Error([gl.getProgramInfoLog(program), ...logs].join('\n'))
-  }
+  renderer.debug.checkShaderErrors = false
   return renderer
 }

@@ -8,6 +8,8 @@ import { useReducedMotion } from '../useReducedMotion.js'
 import { FlatGlobe } from './FlatGlobe.js'
 import { GlobeCanvas } from './GlobeCanvas.js'
 import { createGlobeGesture } from './globeGesture.js'
+import { useIsPainted } from './useIsPainted.js'
+import { useViewSize } from './useViewSize.js'
 
 const FADE_MS = 240
 const FADING_OUT = { opacity: 0, transitionProperty: 'opacity', transitionDuration: FADE_MS }
@@ -18,7 +20,8 @@ const FADING_OUT = { opacity: 0, transitionProperty: 'opacity', transitionDurati
  */
 export function GlobeView({ globe, expectedSize, isActive = true, isInScrollView, onPinchEnd }) {
   const { look, motion, lookKey, description } = globe
-  const [size, setSize] = useState(null)
+  const { size, resizes, onLayout } = useViewSize(expectedSize)
+  const isPainted = useIsPainted()
   const [status, setStatus] = useState('blank')
   const isReduced = useReducedMotion()
   const { width, height } = size ?? expectedSize
@@ -32,12 +35,6 @@ export function GlobeView({ globe, expectedSize, isActive = true, isInScrollView
   useEffect(() => motion.setReduced(isReduced), [motion, isReduced])
   useEffect(() => motion.limitPitch(maxPitch), [motion, maxPitch])
 
-  function keepSize({ nativeEvent: { layout } }) {
-    // In a browser, a covered view has no size.
-    const isShown = layout.width > 0 && layout.height > 0
-    setSize(isShown ? { width: Math.round(layout.width), height: Math.round(layout.height) } : null)
-  }
-
   return (
     <GestureDetector gesture={gesture} touchAction={isInScrollView ? 'pan-y' : 'none'}>
       <View
@@ -48,13 +45,13 @@ export function GlobeView({ globe, expectedSize, isActive = true, isInScrollView
         testID='globe'
         collapsable={false}
         style={{ flex: 1 }}
-        onLayout={keepSize}
+        onLayout={onLayout}
       >
         {/* A browser paints a lost context white. */}
         <View style={[StyleSheet.absoluteFill, status === 'unavailable' && { opacity: 0 }]}>
-          {size && (
+          {isPainted && size && (
             <GlobeCanvas
-              key={`${width} ${height} ${lookKey}`}
+              key={`${resizes} ${lookKey}`}
               look={look}
               motion={motion}
               isActive={isActive}

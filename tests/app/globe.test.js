@@ -26,15 +26,16 @@ function giveContext(options) {
   return phone
 }
 
-function showGlobe(options) {
+async function showGlobe(options) {
   fireEvent(screen.getByTestId('globe'), 'layout', LAYOUT)
+  await pass(20)
   return giveContext(options)
 }
 
 async function openGlobe(options) {
   await launchApp()
   await openPlanet(NAME)
-  const phone = showGlobe(options)
+  const phone = await showGlobe(options)
   await pass(50)
   return phone
 }
@@ -69,7 +70,7 @@ beforeEach(() => {
 test('the page is readable before three is evaluated, and the globe follows', async () => {
   await launchApp()
   await openPlanet(NAME)
-  const phone = showGlobe()
+  const phone = await showGlobe()
   expect(screen.getByTestId('habitability-card')).toBeOnTheScreen()
   expect(screen.getByText('About 11× Earth’s width · Illustration')).toBeOnTheScreen()
   expect(screen.getByRole('img', { name: /Kepler-1513 c as a gas giant/ })).toBeBusy()
@@ -110,7 +111,7 @@ test('with the full screen open, the two globes’ textures take at most 48 MB',
   const page = await openGlobe()
   await pass(2000)
   await press('Show the globe full screen')
-  const full = showGlobe({ height: 1800 })
+  const full = await showGlobe({ height: 1800 })
   await pass(2000)
   expect(full.account().textureBytes).toBeGreaterThan(30e6)
   expect(page.account().textureBytes + full.account().textureBytes).toBeLessThanOrEqual(48e6)
@@ -188,7 +189,7 @@ test('a context that comes while the app is inactive is left alone until it retu
   await launchApp()
   await openPlanet(NAME)
   setAppState('inactive')
-  const phone = showGlobe()
+  const phone = await showGlobe()
   await pass(100)
   expect(phone.calls).toEqual([])
 
@@ -233,7 +234,7 @@ test('a refresh keeps the globe, unless it changes the planet’s look', async (
 test('in full screen the buttons zoom to each limit, and reset', async () => {
   await openGlobe()
   await press('Show the globe full screen')
-  const phone = showGlobe()
+  const phone = await showGlobe()
   await pass(100)
   const [defaultPixelSize] = phone.uniform('pixelSize')
 
