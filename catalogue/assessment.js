@@ -11,6 +11,6 @@ export function assessPlanet(planet) {
   const inputs = resolveInputs(planet)
   const portrait = portraitOf(planet, inputs)
   const score = scorePlanet(planet, inputs, portrait)
-  const visual = describeVisual(planet.name, inputs, score.atmosphereScore)
+  const visual = describeVisual(planet.name, inputs, portrait, score.atmosphereScore)
   return { planet, inputs, portrait, score, visual }
 }

@@ -1,5 +1,6 @@
 // What the list needs beyond the archive's own fields. These columns are stored as a cache, which
 // is worked out again from those fields when it is outdated or unreadable. To add one, add a line.
+import { worldOf } from '../globe/worldChoice.js'
 import { ORDER_COLUMNS } from './search/sorts.js'
 
 /** Raise this when the values in a column change. A new or renamed column needs no raise. */
@@ -10,6 +11,7 @@ export const ROW_COLUMNS = {
   total: ({ score }) => score.total,
   verdict: ({ score }) => score.verdict,
   kind: ({ portrait }) => portrait.kind,
+  world: ({ visual, portrait }) => worldOf(visual, portrait),
   baseColor: ({ visual }) => visual.baseColor,
 }
 

@@ -1,28 +1,41 @@
-import { View } from 'react-native'
+import { Image, View } from 'react-native'
 
+import spheres from '../assets/spheres.png'
+import { cellOf, SHEET } from '../globe/sphereSheet.js'
 import { colors } from '../utils/theme.js'
-import { Icon } from './Icon.js'
 
-// So that colour is not the only sign of the type.
-const SYMBOLS = {
-  ice: 'snow',
-  'temperate-rocky': 'earth',
-  desert: 'sunny',
-  lava: 'flame',
-  ocean: 'water',
-  'gas-giant': 'reorder-three',
-  'ice-giant': 'cloud',
-  unknown: 'help',
-}
+const GONE = { name: '', world: 'featureless', baseColor: colors.raised }
 
-/** A planet's colour and kind. A planet that has left the catalogue has neither. */
-export function PlanetDot({ color = colors.caption, kind = 'unknown' }) {
+/**
+ * A small lit sphere in a globe's colour and pattern, from a list's summary of the planet, or a
+ * blank one without. Every row shows part of one picture, so a recycled row loads nothing.
+ */
+export function PlanetDot({ planet, size = 28 }) {
+  const { name, world, baseColor } = planet ?? GONE
+  const { column, row } = cellOf(name, world)
   return (
     <View
-      className='h-6 w-6 items-center justify-center rounded-full'
-      style={{ backgroundColor: color }}
+      aria-hidden
+      testID='planet-dot'
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        overflow: 'hidden',
+        backgroundColor: baseColor,
+      }}
     >
-      <Icon name={SYMBOLS[kind] ?? 'ellipse'} size={14} color={`${colors.space}cc`} />
+      <Image
+        source={spheres}
+        fadeDuration={0}
+        style={{
+          position: 'absolute',
+          left: -column * size,
+          top: -row * size,
+          width: SHEET.columns * size,
+          height: SHEET.rows * size,
+        }}
+      />
     </View>
   )
 }

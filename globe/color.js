@@ -21,6 +21,18 @@ export function vary(color, { hue = 0, saturation = 1, brightness = 1 }) {
   })
 }
 
+/** How far a value has gone from one bound to another, from 0 to 1. */
+export const shareBetween = (value, from, to) => clamp((value - from) / (to - from), 0, 1)
+
+/** The colour at a temperature, among stops that run from cool to hot. */
+export function colorAt(stops, kelvin) {
+  const index = stops.findIndex(
+    (stop, i) => i === stops.length - 1 || (i > 0 && kelvin <= stop.kelvin)
+  )
+  const [cooler, hotter] = stops.slice(index - 1)
+  return blend(cooler.color, hotter.color, shareBetween(kelvin, cooler.kelvin, hotter.kelvin))
+}
+
 const SUNLIGHT = [1, 0.99, 0.97]
 
 /** Paler than the stars themselves, as an eye adapts: ice stays blue under a red dwarf. */
@@ -32,11 +44,5 @@ const STARLIGHT = [
   { kelvin: 12000, color: [0.82, 0.9, 1] },
 ]
 
-export function starlight(starTeffK) {
-  if (starTeffK === null) return SUNLIGHT
-  const kelvin = clamp(starTeffK, STARLIGHT[0].kelvin, STARLIGHT[STARLIGHT.length - 1].kelvin)
-  const index = STARLIGHT.findIndex((stop, i) => i > 0 && kelvin <= stop.kelvin)
-  const [cooler, hotter] = STARLIGHT.slice(index - 1)
-  const share = (kelvin - cooler.kelvin) / (hotter.kelvin - cooler.kelvin)
-  return blend(cooler.color, hotter.color, share)
-}
+export const starlight = (starTeffK) =>
+  starTeffK === null ? SUNLIGHT : colorAt(STARLIGHT, starTeffK)

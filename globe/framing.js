@@ -1,7 +1,13 @@
+import { MIN_ZOOM } from './motion.js'
+
 /** The shares of the view that the bare sphere, and its rings, may span at the default zoom. */
-const SPHERE_FILL = 0.85
-const RING_FILL_ACROSS = 0.94
+const SPHERE_FILL_ACROSS = 0.94
+const SPHERE_FILL_DOWN = 0.85
+const RING_FILL_ACROSS = 0.97
 const RING_FILL_DOWN = 0.88
+
+/** In an upright view, rings run off the sides, by so little that zooming out shows them whole. */
+const UPRIGHT = 1.2
 
 /** Short of the pole, past which a sideways drag would turn the surface against the finger. */
 const STEEPEST_PITCH = 1.25
@@ -14,10 +20,10 @@ export const GLOW_REACH = 1.16
  * be pitched before its rings would leave the view.
  */
 export function frameGlobe({ hasRings, traits, lean, restingPitch }, width, height) {
-  const bareRadius = (SPHERE_FILL * Math.min(width, height)) / 2
+  const bareRadius = Math.min(SPHERE_FILL_ACROSS * width, SPHERE_FILL_DOWN * height) / 2
   if (!hasRings || bareRadius === 0) return { radius: bareRadius, maxPitch: STEEPEST_PITCH }
 
-  const elbowRoom = (RING_FILL_ACROSS * width) / 2
+  const elbowRoom = (RING_FILL_ACROSS * width) / 2 / (height > UPRIGHT * width ? MIN_ZOOM : 1)
   const headroom = (RING_FILL_DOWN * height) / 2
   const restingRise = Math.sqrt(1 - (Math.cos(lean) * Math.cos(restingPitch)) ** 2)
   const ringRadius = Math.min(elbowRoom / Math.cos(lean), headroom / restingRise)

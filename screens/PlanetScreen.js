@@ -19,8 +19,7 @@ export function PlanetScreen({ route, navigation }) {
   const { isGone, details } = usePlanet(name)
   const [isAsking, setAsking] = useState(false)
   const editNote = () => navigation.navigate('Note', { name })
-  const expand = () =>
-    navigation.navigate('Globe', { planet: details.planet, visual: details.visual })
+  const expand = () => navigation.navigate('Globe', { name })
 
   return (
     <Screen dialog={isAsking && <UnstarDialog name={name} onClose={() => setAsking(false)} />}>

@@ -1,70 +1,73 @@
-// Draws a sheet of planets, four of each type: npm run gallery [-- FILE]
+// Draws a sheet of planets, two of each world: npm run gallery [-- FILE]
+import escape from 'lodash/escape.js'
 import groupBy from 'lodash/groupBy.js'
 import sortBy from 'lodash/sortBy.js'
-import escape from 'lodash/escape.js'
 
-import { WORLD_TYPES } from '../globe/look.js'
-import { isLittleKnown } from '../globe/visual.js'
+import { WORLD_NAMES, worldOf } from '../globe/worldChoice.js'
 import { i18n } from '../localization/i18n.js'
 import { colors } from '../utils/theme.js'
 import { runCommand } from './command.js'
-import { inStudio, paintIn, readSubjects } from './globe/studio.js'
+import { paintIn, withBarePage } from './globe/barePage.js'
+import { subjectOfRow } from './globe/specimens.js'
+import { loadRows } from './standIn/rows.js'
+import { SAMPLE_ROWS } from './standIn/samplePlanets.js'
 
-const PER_TYPE = 4
-const CELL_POINTS = 220
+const COLUMNS = 6
+const CELL_POINTS = 256
 const SHEET = 'build/gallery.png'
 const COMPACT_SHEET = 'build/gallery.jpg'
 
-/** Evenly spaced from cold to hot, every other one ringed where there is a choice. */
-function pickRange(subjects) {
-  if (subjects.length <= PER_TYPE) return subjects
-  const byWarmth = sortBy(subjects, ({ climate }) => climate.temperature ?? 0)
-  return Array.from({ length: PER_TYPE }, (_, i) => {
-    const from = Math.floor(((i + 0.5) * byWarmth.length) / PER_TYPE)
-    const to = Math.floor(((i + 1) * byWarmth.length) / PER_TYPE)
-    const hasRings = i % 2 === 1
-    return (
-      byWarmth.slice(from, to).find(({ visual }) => visual.rings === hasRings) ?? byWarmth[from]
-    )
+/** How far along a world's planets, from cold to hot, each of its two is looked for. */
+const PLACES = [
+  { share: 0.2, hasRings: true },
+  { share: 0.97, hasRings: false },
+]
+
+function pickTwo(subjects) {
+  if (subjects.length <= PLACES.length) return subjects
+  const byWarmth = sortBy(subjects, ({ portrait }) => portrait.temperatureK ?? 0)
+  return PLACES.map(({ share, hasRings }) => {
+    const from = Math.floor(share * byWarmth.length)
+    const near = byWarmth.slice(from, from + 10)
+    return near.find(({ visual }) => visual.rings === hasRings) ?? near[0]
   })
 }
 
-async function drawColumn(page, type, subjects) {
-  const figures = []
-  for (const subject of pickRange(subjects)) {
-    const picture = await paintIn(page, subject, {
-      width: 2 * CELL_POINTS,
-      height: 2 * CELL_POINTS,
-    })
-    const { planetName, baseColor } = subject.visual
-    figures.push(`<img src="${picture}" width="${CELL_POINTS}">
-      <p><span style="color: ${baseColor}">●</span> ${escape(planetName)}</p>`)
-  }
-  return `<section><h2>${i18n.t(`globe:types.${type}`)}</h2>${figures.join('')}</section>`
+async function drawFigure(page, subject) {
+  const [picture] = await paintIn(page, subject, {
+    width: 2 * CELL_POINTS,
+    height: 2 * CELL_POINTS,
+  })
+  return `<figure>
+    <img src="data:image/png;base64,${picture.toString('base64')}" width="${CELL_POINTS}">
+    ${escape(subject.visual.planetName)}
+    <p>${i18n.t(`portrait:kinds.${subject.portrait.kind}`)}</p>
+  </figure>`
 }
 
-const sheetHtml = (columns) => `
+const sheetHtml = (figures) => `
   <style>
-    body { margin: 0; background: ${colors.space}; font: 14px sans-serif; text-align: center }
-    main { display: inline-flex; padding: 8px 16px }
-    h2 { color: ${colors.white}; font-size: 16px; font-weight: 500 }
-    img { display: block }
-    p { margin: 0 0 14px; color: ${colors.caption} }
+    body { margin: 0; background: ${colors.space}; font: 15px sans-serif; text-align: center }
+    main { display: inline-grid; grid-template-columns: repeat(${COLUMNS}, auto); padding: 12px }
+    figure { margin: 0; color: ${colors.white} }
+    img { display: block; margin-bottom: -6px }
+    p { margin: 3px 0 10px; color: ${colors.caption}; font-size: 13px }
   </style>
-  <main>${columns.join('')}</main>`
+  <main>${figures.join('')}</main>`
 
 await runCommand(async () => {
-  const known = readSubjects(process.argv[2]).filter(({ visual }) => !isLittleKnown(visual))
-  const byType = groupBy(known, 'visual.type')
-  await inStudio(async (page) => {
-    const columns = []
-    for (const type of WORLD_TYPES.filter((name) => name in byType)) {
-      columns.push(await drawColumn(page, type, byType[type]))
+  const file = process.argv[2]
+  const subjects = (file ? loadRows(file) : SAMPLE_ROWS).map(subjectOfRow)
+  const byWorld = groupBy(subjects, ({ visual, portrait }) => worldOf(visual, portrait))
+  await withBarePage(async (page) => {
+    const figures = []
+    for (const subject of WORLD_NAMES.flatMap((world) => pickTwo(byWorld[world] ?? []))) {
+      figures.push(await drawFigure(page, subject))
     }
-    await page.setContent(sheetHtml(columns))
+    await page.setContent(sheetHtml(figures))
     const sheet = page.locator('main')
     await sheet.screenshot({ path: SHEET })
-    await sheet.screenshot({ path: COMPACT_SHEET, scale: 'css', quality: 70 })
+    await sheet.screenshot({ path: COMPACT_SHEET, scale: 'css', quality: 80 })
   })
   console.log(`Wrote ${SHEET} and ${COMPACT_SHEET}`)
 })

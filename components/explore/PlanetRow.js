@@ -41,7 +41,7 @@ export const PlanetRow = memo(function PlanetRow({ list, row, otherName, showsYe
       onPress={() => onOpen(planet.name)}
       className='mx-4 mb-1.5 flex-row items-center gap-3 rounded-lg bg-panel/70 px-3 py-2.5 active:opacity-60'
     >
-      <PlanetDot color={planet.baseColor} kind={planet.kind} />
+      <PlanetDot planet={planet} />
       <View className='flex-1 gap-0.5'>
         <Text className='type-heading'>{planet.name}</Text>
         {otherName && <Text className='type-body text-sm'>{otherName}</Text>}

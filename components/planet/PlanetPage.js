@@ -10,7 +10,7 @@ import { PropertySheet } from './PropertySheet.js'
 
 export function PlanetPage({ details, bottom, onExpand }) {
   const { t } = useTranslation()
-  const { planet, visual } = details
+  const { planet } = details
   const globeHeight = useRef(Infinity)
   const [isGlobeInView, setGlobeInView] = useState(true)
   // The sheet starts below the fold, so the first paint does not wait for it.
@@ -30,7 +30,7 @@ export function PlanetPage({ details, bottom, onExpand }) {
       contentContainerStyle={{ paddingBottom: bottom + 16 }}
     >
       <View onLayout={keepGlobeHeight}>
-        <PlanetGlobe planet={planet} visual={visual} isActive={isGlobeInView} onExpand={onExpand} />
+        <PlanetGlobe details={details} isActive={isGlobeInView} onExpand={onExpand} />
       </View>
       <View className='gap-3 px-4 pt-3'>
         {planet.extra.disputed === 1 && <Notice text={t('planet.disputed')} />}

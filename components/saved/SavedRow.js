@@ -50,7 +50,7 @@ export function SavedRow({ record, onOpen }) {
           onPress={() => onOpen(name)}
           className='flex-1 flex-row items-center gap-3 py-2.5 pl-3 active:opacity-60'
         >
-          <PlanetDot color={summary?.baseColor} kind={summary?.kind} />
+          <PlanetDot planet={summary} />
           <View className='flex-1 gap-0.5'>
             <Body className='font-semibold'>{name}</Body>
             {note && (

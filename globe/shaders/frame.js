@@ -104,14 +104,15 @@ vec3 lightPlanet(vec3 normal) {
     tilt = clamp(rise, -0.45, 0.45) * smoothstep(-0.12, 0.12, height);
   }
   float light = daylight(height - tilt) * lightThroughRings(normal);
-  light *= mix(1.0, sqrt(normal.z), limbDarkening);
+  float facing = mix(1.0, sqrt(normal.z), limbDarkening);
+  light *= facing;
 
   float mirror = max(dot(normal, normalize(toStar + TO_EYE)), 0.0);
   float glint = surface.gloss * (0.55 * pow(mirror, 420.0) + 0.07 * pow(mirror, 50.0));
   vec3 albedo = toLinear(surface.color);
   vec3 color = (albedo + glint) * toLinear(starlight) * sunset(height) * light;
   color = withClouds(color + albedo * NIGHT_LIGHT, p, starward, footprint, height);
-  color += surface.emission * mix(1.0, 0.7, smoothstep(-0.1, 0.5, height));
+  color += surface.emission * facing * facing * mix(emissionByNight, emissionByDay, smoothstep(-0.35, 0.95, height));
 
   float slant = 1.0 - normal.z;
   float air = glow * (0.012 + 0.8 * slant * slant * slant) + haze * slant * slant;

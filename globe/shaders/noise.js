@@ -37,6 +37,12 @@ float bell(float x) {
   return exp(-x * x);
 }
 
+// A line from 0 to 1 that fades, where it is thinner than a texel, in place of breaking up.
+float stroke(float away, float width) {
+  float drawn = max(width, texelAngle * 0.8);
+  return bell(away / drawn) * width / drawn;
+}
+
 // Simplex noise: the slope in xyz, and in w a value from about -1 to 1. Compilers copy a function
 // into each caller, so the corners of the tetrahedron round the point are a loop, to keep it short.
 vec4 slopedNoise(vec3 p) {

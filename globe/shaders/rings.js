@@ -6,6 +6,7 @@ export const RING_TEXELS = 1024
 export const RING_BAKE_SHADER = /* glsl */ `
 in vec2 point;
 out vec4 texel;
+const float texelAngle = 0.0;
 ${NOISE}
 
 float gap(float across, float at, float halfWidth) {
@@ -26,7 +27,7 @@ void main() {
   opacity *= gap(across, 0.86 + 0.07 * random.z, 0.006) * gap(across, sheerUntil * 0.7, 0.005);
   opacity *= smoothstep(0.01, 0.07, across) * (1.0 - smoothstep(0.965, 0.98, across));
 
-  float paleness = clamp(0.2 + 0.55 * opacity + 0.42 * dust, 0.0, 1.0);
+  float paleness = clamp(0.2 * ringIce + 0.55 * opacity + 0.42 * dust, 0.0, 1.0);
   texel = vec4(mix(ringDark, ringPale, paleness), opacity);
 }`
 

@@ -1,4 +1,5 @@
 import { lighten, vary } from '../color.js'
+import { scorchOf } from './glowing.js'
 import { paintedMaterial } from './painted.js'
 
 const map = /* glsl */ `
@@ -47,7 +48,7 @@ vec4 surfaceMap(vec3 p) {
   float mesas = 0.6 * smoothstep(0.02, 0.07, uplift) + 0.4 * smoothstep(0.3, 0.35, uplift);
   float crags = ridges(p * 4.5 + 9.0, 6) * highland;
   float sandSea = 1.0 - smoothstep(-0.3, -0.02, uplift);
-  float ripples = dunes(bent) * sandSea * smoothstep(-0.6, 0.3, noise(p * 6.0 + 23.0));
+  float ripples = glow * dunes(bent) * sandSea * smoothstep(-0.6, 0.3, noise(p * 6.0 + 23.0));
   vec3 impacts = craters(p, grit) * mix(1.0, 0.55, sandSea);
   float stain = fractal(bent * vec3(1.3, 2.2, 1.3) + 41.0, 6, 0.64);
 
@@ -62,19 +63,23 @@ vec4 surfaceMap(vec3 p) {
   return vec4(color, height + 0.01 * grit);
 }`
 
-export const desert = {
-  map,
-  material: paintedMaterial({ relief: 0.05 }),
-  traits: ({ base, between }) => ({
-    sand: vary(base, { brightness: 0.97 }),
-    paleSand: lighten(vary(base, { hue: 6 }), 0.26),
-    rust: vary(base, { hue: between(-14, -4), brightness: 0.78 }),
-    darkRock: vary(base, { hue: between(-16, 4), saturation: between(0.2, 0.9), brightness: 0.42 }),
+/** Heat bares and darkens the rock. Air raises dunes, and wears craters away. */
+function traits({ base, between, portrait, visual }) {
+  const scorch = scorchOf(portrait)
+  return {
+    sand: vary(base, { brightness: 0.97 - 0.1 * scorch }),
+    paleSand: lighten(vary(base, { hue: 6 }), 0.26 - 0.12 * scorch),
+    rust: vary(base, { hue: between(-14, -4), brightness: 0.78 - 0.14 * scorch }),
+    darkRock: vary(base, {
+      hue: between(-16, 4),
+      saturation: between(0.2, 0.9),
+      brightness: 0.42 - 0.12 * scorch,
+    }),
     airColor: lighten(base, 0.35),
-    highlandShare: between(-0.12, 0.26),
+    highlandShare: between(-0.16, 0.12) + 0.24 * scorch,
     highlandScale: between(0.7, 1.7),
-    cratering: between(0, 0.5),
-    limbDarkening: 0,
-    haze: 0,
-  }),
+    cratering: between(0, 0.35) + 0.3 * (1 - visual.glow),
+  }
 }
+
+export const desert = { map, material: paintedMaterial({ relief: 0.05 }), traits }

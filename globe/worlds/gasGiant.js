@@ -1,6 +1,5 @@
-import clamp from 'lodash/clamp.js'
-
 import { lighten, vary } from '../color.js'
+import { glowingMaterial, glowTraits, scorchOf } from './glowing.js'
 
 const map = /* glsl */ `
 const int STORMS = 9;
@@ -25,13 +24,14 @@ vec3 windStorms(vec3 p, out vec2 marks) {
     vec3 north = cross(centre, east) * 1.6;
     vec2 local = vec2(dot(p, east), dot(p, north));
     float away = dot(p, centre) > 0.0 ? length(local) / size : 99.0;
-    float angle = sign(latitude) * 6.5 * bell(away * 1.08);
+    float angle = storminess * sign(latitude) * 6.5 * bell(away * 1.08);
     vec2 moved = mat2(cos(angle), sin(angle), -sin(angle), cos(angle)) * local - local;
     p += east * moved.x + north * moved.y / 2.56;
 
     float core = 1.0 - smoothstep(0.55, 0.9, away);
     marks += isGreat ? vec2(core, 0.7 * bell((away - 1.0) * 5.0)) : vec2(0.0, core);
   }
+  marks *= storminess;
   return normalize(p);
 }
 
@@ -65,34 +65,32 @@ vec4 surfaceMap(vec3 p) {
   return vec4(color, 0.15 + 0.7 * paleness);
 }`
 
-/** A hot giant shines by its own heat, most where the clouds are thin. */
-const material = /* glsl */ `
-Material surfaceMaterial(vec4 map, vec3 p) {
-  float depth = 1.0 - map.a;
-  return Material(map.rgb, vec3(0.2, 0.018, 0.003) * heat * depth * depth * depth, 0.0022, 0.0);
-}`
-
-const FIRST_GLOW_K = 1100
-const FULL_GLOW_K = 2300
-
-export const gasGiant = {
-  map,
-  material,
-  traits: ({ base, between, temperature }) => ({
+/** A cold giant spins fast, and has many bands and lasting storms. A hot one has a few wide jets. */
+function traits({ base, between, portrait }) {
+  const scorch = scorchOf(portrait)
+  const isSelfHeated = portrait.climate === 'glowing'
+  return {
+    ...glowTraits(portrait),
     darkBelt: vary(base, { hue: between(-18, -6), saturation: 1.6, brightness: 0.46 }),
     belt: vary(base, { hue: between(-14, -2), saturation: 1.6, brightness: 0.74 }),
     midTone: base,
-    zone: lighten(vary(base, { hue: between(4, 20) }), 0.64),
-    accent: vary(base, { hue: between(-24, 24), saturation: between(-0.5, 0.5), brightness: 0.88 }),
-    polarHaze: vary(base, { saturation: between(-0.3, 0.5), brightness: 0.68 }),
+    zone: lighten(vary(base, { hue: between(4, 20) }), isSelfHeated ? 0.15 : 0.64 - 0.2 * scorch),
+    accent: vary(base, {
+      hue: between(-24, 24),
+      saturation: between(-0.5, 0.5) + scorch,
+      brightness: 0.88,
+    }),
+    polarHaze: vary(base, { saturation: between(-0.3, 0.5) + 0.8 * scorch, brightness: 0.68 }),
     stormColor: vary(base, { hue: between(-16, -4), saturation: 1.55, brightness: 0.72 }),
-    airColor: lighten(base, 0.3),
-    bandCount: between(11, 21),
-    turbulence: between(0.7, 1.25),
+    airColor: lighten(base, isSelfHeated ? 0 : 0.3),
+    bandCount: between(12, 21) - (isSelfHeated ? 0 : 2 * scorch),
+    turbulence: between(0.7, 1.25) + (isSelfHeated ? 0.9 : 0.2 * scorch),
+    storminess: 1 - scorch ** 4,
     greatStormLatitude: between(0.12, 0.42) * Math.sign(between(-1, 1)),
-    greatStormSize: between(0.12, 0.25),
-    heat: clamp(((temperature ?? 0) - FIRST_GLOW_K) / (FULL_GLOW_K - FIRST_GLOW_K), 0, 1),
+    greatStormSize: between(0.12, 0.25) * (1 - 0.5 * scorch),
     limbDarkening: 0.6,
     haze: 0.22,
-  }),
+  }
 }
+
+export const gasGiant = { map, material: glowingMaterial({ relief: 0.0022 }), traits }

@@ -1,14 +1,8 @@
-import { lighten, vary } from '../color.js'
+import { lighten, shareBetween, vary } from '../color.js'
 import { paintedMaterial } from './painted.js'
 
 const map = /* glsl */ `
 const int RIFTS = 26;
-
-// A line from 0 to 1 that fades, where it is thinner than a texel, in place of breaking up.
-float stroke(float away, float width) {
-  float drawn = max(width, texelAngle * 0.8);
-  return bell(away / drawn) * width / drawn;
-}
 
 // Long arcs that taper at both ends: their bright cores, and the light scattered round them.
 vec2 rifts(vec3 p) {
@@ -52,16 +46,14 @@ vec4 surfaceMap(vec3 p) {
 
 export const ice = {
   map,
-  material: paintedMaterial({ relief: 0.016, gloss: 0.3 }),
-  traits: ({ base, between }) => ({
+  material: paintedMaterial({ relief: 0.016 }),
+  traits: ({ base, between, portrait }) => ({
     deepIce: vary(base, { hue: 5, saturation: 1.1, brightness: 0.48 }),
     blueIce: vary(base, { brightness: 0.8 }),
     litIce: lighten(vary(base, { hue: -13, brightness: 1.18 }), 0.24),
     snow: lighten(vary(base, { hue: -20, brightness: 1.25 }), 0.68),
     airColor: lighten(vary(base, { hue: -14, brightness: 1.15 }), 0.3),
     sheetScale: between(1.6, 4),
-    frostiness: between(-0.12, 0.16),
-    limbDarkening: 0,
-    haze: 0,
+    frostiness: between(-0.14, 0.06) + 0.2 * shareBetween(portrait.temperatureK, 200, 50),
   }),
 }

@@ -1,4 +1,5 @@
-import { vary } from '../color.js'
+import { KELVIN } from '../../planet/thresholds.js'
+import { shareBetween, vary } from '../color.js'
 
 /** Red is the heat of open lava, green the glow that it casts on the crust, and blue is ash. */
 const map = /* glsl */ `
@@ -40,14 +41,14 @@ Material surfaceMaterial(vec4 map, vec3 p) {
 export const lava = {
   map,
   material,
-  traits: ({ base, between }) => ({
+  traits: ({ base, between, portrait: { temperatureK } }) => ({
     ember: vary(base, { saturation: 1.12 }),
     basalt: vary(base, { saturation: 0.3, brightness: 0.2 }),
     ash: vary(base, { saturation: 0.22, brightness: 0.68 }),
     airColor: vary(base, { hue: 5, brightness: 0.95 }),
     slabScale: between(1.8, 4.4),
-    meltShare: between(-0.2, 0.1),
-    limbDarkening: 0,
-    haze: 0,
+    meltShare:
+      between(-0.2, -0.04) + 0.4 * shareBetween(temperatureK, KELVIN.molten, KELVIN.ultraHot),
+    emissionByDay: 0.7,
   }),
 }

@@ -1,6 +1,6 @@
-import { blend, fromHex, lighten, vary } from '../color.js'
+import { blend, fromHex, lighten, shareBetween, vary } from '../color.js'
 
-/** Red is elevation, with the coast at a half. Green is dryness, and blue is cloud. */
+/** Red is elevation, with the coast at a half. Green is mineral, and blue is cloud. */
 const map = /* glsl */ `
 const int STORMS = 7;
 
@@ -43,12 +43,14 @@ vec4 surfaceMap(vec3 p) {
   float elevation = continents + 0.15 * coasts;
 
   float ranges = smoothstep(-0.15, 0.45, noise(bent * 2.6 + 13.0)) * smoothstep(0.0, 0.22, elevation);
-  float mountains = ridges(p * 9.0, 5) * mix(0.14, 1.0, ranges) * smoothstep(0.0, 0.06, elevation);
+  float crests = ridges(p * 9.0, 5);
+  // At sea, the same crests are the seams of the pack ice.
+  float relief = crests * mix(0.2, mix(0.2, 1.0, ranges), smoothstep(0.0, 0.06, elevation));
 
   float tradeWinds = bell((abs(p.y) - 0.38) / 0.2);
-  float dryness = 0.34 + 0.17 * fractal(p * 1.9 + 53.0, 8, 0.66) + 0.2 * tradeWinds;
-  dryness += 0.22 * clamp(elevation, 0.0, 0.6);
-  return vec4(0.5 + 0.5 * elevation / (abs(elevation) + 0.2), dryness, cloudCover(p), mountains);
+  float mineral = 0.38 + 0.21 * fractal(bent * 1.9 + 53.0, 8, 0.68) + 0.14 * tradeWinds;
+  mineral += 0.2 * clamp(elevation, 0.0, 0.6);
+  return vec4(0.5 + 0.5 * elevation / (abs(elevation) + 0.2), mineral, cloudCover(p), relief);
 }`
 
 /** Coasts and ice edges are cut here, for each pixel, so that they stay crisp at any zoom. */
@@ -61,64 +63,100 @@ Material surfaceMaterial(vec4 map, vec3 p) {
   vec3 sea = mix(deepWater, openWater, smoothstep(-0.9, -0.3, elevation));
   sea = mix(sea, shallowWater, pow(smoothstep(-0.42, 0.05, elevation), 2.5));
 
-  float dryness = map.g + aridity;
-  vec3 land = mix(forest, grass, smoothstep(0.22, 0.48, dryness));
-  land = mix(land, sand, smoothstep(0.46, 0.66, dryness));
-  land = mix(land, sand * vec3(0.92, 0.76, 0.64), smoothstep(0.66, 0.85, dryness));
-  land = mix(land, sand, 0.5 * (1.0 - smoothstep(0.0, 0.07, elevation)));
-  land = mix(land, rock, 0.85 * smoothstep(0.22, 0.6, map.a));
+  vec3 land = mix(basalt, clay, smoothstep(0.14, 0.42, map.g));
+  land = mix(land, ochre, smoothstep(0.4, 0.58, map.g));
+  land = mix(land, sand, smoothstep(0.56, 0.78, map.g));
+  land = mix(land, basalt * 1.25, 0.7 * smoothstep(0.22, 0.6, map.a));
+  land = mix(land, shore, 0.7 * (1.0 - smoothstep(0.0, shoreWidth, elevation)));
 
-  float cold = abs(p.y) + 0.42 * (0.4 - map.g) + 0.06 * isLand + 0.22 * map.a - iceLine;
-  land = mix(land, rock, 0.7 * smoothstep(-0.2, 0.0, cold));
+  float seams = smoothstep(0.08, 0.19, map.a) * (1.0 - isLand);
+  float cold = abs(p.y) + 0.42 * (0.44 - map.g) + 0.05 * isLand + 0.22 * map.a - 0.07 * seams - iceLine;
+  land = mix(land, basalt * 1.3, 0.55 * smoothstep(-0.2, 0.0, cold));
   float frostBlur = fwidth(cold) + mix(0.003, 0.025, isLand);
-  float isIce = max(smoothstep(-frostBlur, frostBlur, cold), smoothstep(0.72, 0.9, map.a));
-  vec3 snow = mix(vec3(0.72, 0.83, 0.92), vec3(0.93, 0.95, 0.97), smoothstep(0.0, 0.08, cold));
+  float isIce = max(smoothstep(-frostBlur, frostBlur, cold), smoothstep(0.72, 0.9, map.a) * step(iceLine, 1.0));
+  float snowCover = smoothstep(0.0, snowDepth, cold) * (0.8 - 0.5 * seams) + 0.35 * isLand + 0.8 * (0.45 - map.g);
+  vec3 frozen = mix(bareIce, snow, clamp(snowCover, 0.0, 1.0));
 
-  vec3 color = mix(mix(sea, land, isLand), snow, isIce);
-  return Material(color, vec3(0.0), 0.013, (1.0 - isLand) * (1.0 - isIce) * (0.5 + map.g));
+  vec3 color = mix(mix(sea, land, isLand), frozen, isIce);
+  float isWater = (1.0 - isLand) * (1.0 - isIce);
+  return Material(color, vec3(0.0), 0.013 * (1.0 - 0.99 * isWater), isWater * (0.5 + map.g));
 }`
 
-const SAND = fromHex('#c0a87c')
-const ROCK = fromHex('#7a6a56')
-const SEA = fromHex('#1c64ac')
+/** Land is bare, since green would say that something lives there. From dark to pale. */
+const MINERALS = [
+  ['#4a3c38', '#8c5638', '#b8824c', '#d8bc8c'],
+  ['#40383c', '#84483a', '#b46c44', '#d4a87c'],
+  ['#443e3c', '#78604c', '#ac8c60', '#dcc8a0'],
+  ['#3e3840', '#7c5450', '#b08464', '#d8bca0'],
+].map((colors) => colors.map(fromHex))
+
+const SALT = fromHex('#e8dcc8')
 const LAGOON = fromHex('#38b5b4')
-const JUNGLE = fromHex('#4f9448')
 const AIR = fromHex('#74b4ff')
+const PACK_ICE = fromHex('#8cb8e8')
+const SNOW = fromHex('#e8f0fc')
 
-const watery = (traits) => ({ map, material, hasClouds: true, traits })
+/** The ice line is the sine of a latitude: beyond the pole at the zone's warm edge. */
+const iceLineAt = (acrossZone) => 1.1 - 0.95 * acrossZone ** 2
 
-const shared = (water, plants, between) => ({
-  deepWater: vary(water, { hue: 14, brightness: 0.55 }),
-  openWater: vary(water, { hue: 4, brightness: 0.74 }),
-  shallowWater: blend(water, LAGOON, 0.6),
-  forest: vary(plants, { hue: -4, saturation: 0.9, brightness: 0.5 }),
-  grass: vary(plants, { hue: -24, saturation: 0.85, brightness: 0.8 }),
-  sand: vary(SAND, { hue: between(-12, 6) }),
-  rock: ROCK,
-  airColor: blend(AIR, lighten(water, 0.4), 0.25),
-  limbDarkening: 0,
-  haze: 0,
+/** From 1 at the zone's warm edge, to 0 where Earth is and beyond. */
+const steamOf = ({ acrossZone }) => shareBetween(acrossZone, 0.33, 0)
+
+function sharedTraits({ base, between, portrait }) {
+  const [basalt, clay, ochre, sand] = MINERALS[Math.floor(between(0, MINERALS.length))]
+  const steam = steamOf(portrait)
+  return {
+    deepWater: vary(base, { hue: 14, brightness: 0.55 }),
+    openWater: vary(base, { hue: 4, brightness: 0.74 }),
+    shallowWater: blend(base, LAGOON, 0.6),
+    basalt,
+    clay,
+    ochre,
+    sand,
+    shore: blend(sand, SALT, steam),
+    shoreWidth: 0.07 + 0.3 * steam,
+    bareIce: PACK_ICE,
+    snow: SNOW,
+    snowDepth: 0.2,
+    iceLine: iceLineAt(portrait.acrossZone),
+    airColor: blend(AIR, lighten(base, 0.4), 0.25),
+  }
+}
+
+const watery = (ownTraits) => ({
+  map,
+  material,
+  hasClouds: true,
+  traits: (given) => ({ ...sharedTraits(given), ...ownTraits(given) }),
 })
 
-/** The caps shrink, and the deserts grow, from the cold end of the temperate range to the warm. */
-const warmth = (temperature) => ((temperature ?? 260) - 200) / 120
-
-export const temperateRocky = watery(({ base, between, temperature }) => ({
-  ...shared(vary(SEA, { hue: between(-12, 6) }), base, between),
+/** Toward the warm edge the seas shrink, and leave salt. */
+export const continents = watery(({ between, portrait }) => ({
   landScale: between(0.8, 1.3),
-  seaLevel: between(-0.04, 0.1),
-  aridity: between(-0.1, -0.02) + 0.1 * warmth(temperature),
-  iceLine: 0.83 + 0.14 * warmth(temperature),
+  seaLevel: between(0, 0.14) - 0.36 * steamOf(portrait),
   cloudiness: between(-0.16, -0.04),
   storminess: between(0.45, 0.7),
 }))
 
-export const ocean = watery(({ base, between, temperature }) => ({
-  ...shared(base, JUNGLE, between),
+/** Toward the warm edge the cloud closes over. */
+export const ocean = watery(({ between, portrait }) => ({
   landScale: between(1.8, 2.8),
   seaLevel: between(0.7, 0.82),
-  aridity: -0.1,
-  iceLine: 0.97 + 0.2 * warmth(temperature),
-  cloudiness: between(-0.1, 0.04),
+  cloudiness: between(-0.1, 0.04) + 0.2 * steamOf(portrait),
   storminess: between(1, 1.2),
+}))
+
+/** Blue ice from both poles, with a belt of open water between. */
+export const icySeas = watery(({ base, between, portrait }) => ({
+  deepWater: vary(base, { brightness: 0.34 }),
+  openWater: vary(base, { brightness: 0.46 }),
+  shallowWater: vary(base, { hue: -14, brightness: 0.7 }),
+  bareIce: lighten(base, 0.06),
+  snow: lighten(vary(base, { hue: -6, brightness: 1.25 }), 0.7),
+  snowDepth: 0.7,
+  iceLine: Math.min(0.42, iceLineAt(portrait.acrossZone)) - 0.08,
+  landScale: between(1.1, 1.6),
+  seaLevel: between(0.3, 0.42),
+  cloudiness: between(-0.34, -0.24),
+  storminess: between(0.3, 0.5),
 }))

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { AppState, StyleSheet } from 'react-native'
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
@@ -56,6 +56,11 @@ async function framesPerSecond(phone) {
 const styleOf = (view) => StyleSheet.flatten(view.props.jestInlineStyle)
 const isDiscShown = () => styleOf(screen.getByTestId('flat-globe')).opacity !== 0
 
+async function refresh() {
+  act(() => void downloadCatalogue())
+  await pass(500)
+}
+
 function setAppState(state) {
   AppState.currentState = state
   const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change')
@@ -72,8 +77,8 @@ test('the page is readable before three is evaluated, and the globe follows', as
   await openPlanet(NAME)
   const phone = await showGlobe()
   expect(screen.getByTestId('habitability-card')).toBeOnTheScreen()
-  expect(screen.getByText('About 11× Earth’s width · Illustration')).toBeOnTheScreen()
-  expect(screen.getByRole('img', { name: /Kepler-1513 c as a gas giant/ })).toBeBusy()
+  expect(screen.getByText('An estimated 11 times Earth’s width ·')).toBeOnTheScreen()
+  expect(screen.getByRole('img', { name: /^Kepler-1513 c: \w+ gas giant/ })).toBeBusy()
   expect([mockThree.isEvaluated, isDiscShown()]).toEqual([false, true])
 
   await pass(2000)
@@ -216,17 +221,13 @@ test('a refused shader brings the disc, and a working context brings the globe b
 })
 
 test('a refresh keeps the globe, unless it changes the planet’s look', async () => {
-  async function refresh() {
-    act(() => void downloadCatalogue())
-    await pass(500)
-  }
   const phone = await openGlobe()
   await refresh()
   expect(await framesPerSecond(phone)).toBeGreaterThan(0)
 
   archive.rows = SAMPLE_ROWS.map((row) => (row.pl_name === NAME ? { ...row, pl_rade: 4 } : row))
   await refresh()
-  expect(screen.getByText('Ice giant')).toBeOnTheScreen()
+  expect(screen.getByText(/^\w+ Neptune$/)).toBeOnTheScreen()
   expect(await framesPerTick(phone)).toBe(0)
   expect(await framesPerTick(giveContext())).toBe(1)
 })
@@ -248,4 +249,31 @@ test('in full screen the buttons zoom to each limit, and reset', async () => {
   expect(await zoomAfter('Zoom out', 4)).toBeCloseTo(0.8)
   expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled()
   expect(await zoomAfter('Recentre', 1)).toBeCloseTo(1)
+})
+
+test('the full screen has stars, and Earth and Jupiter to scale beside a giant', async () => {
+  await openGlobe()
+  await press('Show the globe full screen')
+  const scale = within(screen.getByRole('img', { name: /^To scale: .* 11 times Earth’s/ }))
+  const widthOf = (view) => StyleSheet.flatten(view.props.style).width
+  const [earth, jupiter] = scale.getAllByTestId('yardstick').map(widthOf)
+  const planet = widthOf(scale.getByTestId('planet-dot', { includeHiddenElements: true }))
+  expect(planet / earth).toBeCloseTo(11)
+  expect(jupiter / earth).toBeCloseTo(11.209)
+  expect(screen.getAllByTestId('stars', { includeHiddenElements: true })).toHaveLength(6)
+})
+
+test('the full screen follows a refresh, and says so if its planet has gone', async () => {
+  await openGlobe()
+  await press('Show the globe full screen')
+  archive.rows = SAMPLE_ROWS.map((row) => (row.pl_name === NAME ? { ...row, pl_rade: 4 } : row))
+  await refresh()
+  expect(screen.getByText(/^\w+ Neptune$/)).toBeOnTheScreen()
+
+  archive.rows = SAMPLE_ROWS.filter((row) => row.pl_name !== NAME)
+  await refresh()
+  expect(screen.getByText('No longer in catalogue')).toBeOnTheScreen()
+  expect(screen.queryByTestId('globe')).toBeNull()
+  await press('Close')
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen()
 })

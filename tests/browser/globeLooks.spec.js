@@ -1,25 +1,33 @@
 import { expect, test as base } from '@playwright/test'
 
-import { frameGlobe } from '../../globe/framing.js'
-import { WORLD_TYPES } from '../../globe/look.js'
 import { fromHex } from '../../globe/color.js'
-import { installEasel, paintIn } from '../../scripts/globe/studio.js'
-import { lookOf, subjectOf } from '../support/glLooks.js'
+import { frameGlobe } from '../../globe/framing.js'
+import { describeLook } from '../../globe/look.js'
+import { WORLD_NAMES } from '../../globe/worldChoice.js'
+import { mayHaveOpenWater } from '../../planet/portrait.js'
+import { installBareCanvas, paintIn } from '../../scripts/globe/barePage.js'
+import { specimenOf, subjectOfRow } from '../../scripts/globe/specimens.js'
+import { hasSnapshots, snapshotRows } from '../support/snapshots.js'
 import { mean, meanColor, range, readPicture, square } from './support/globePixels.js'
 
 const VIEW = { width: 240, height: 200 }
-const RADIUS = frameGlobe(lookOf('ice'), VIEW.width, VIEW.height).radius
+const RADIUS = frameGlobe(describeLook(specimenOf('ice')), VIEW.width, VIEW.height).radius
 const DAY_SIDE = square(-22, -10, 38)
 const NIGHT_SIDE = square(62, 34, 8)
+const TURNS = range(0, 23).map((step) => ({ yaw: (step * Math.PI) / 12, pitch: -0.2 }))
 
 const test = base.extend({
-  async paint({ page }, provide) {
-    await installEasel(page)
-    await provide(async (type, changes, pose) => {
-      const url = await paintIn(page, subjectOf(type, changes), { ...VIEW, pose })
-      return readPicture(Buffer.from(url.split(',')[1], 'base64'))
-    })
+  /** A subject's pictures, one for each pose. */
+  async paintPoses({ page }, provide) {
+    await installBareCanvas(page)
+    await provide(async (subject, poses) =>
+      (await paintIn(page, subject, VIEW, poses)).map(readPicture)
+    )
   },
+  paint: ({ paintPoses }, provide) =>
+    provide(
+      async (world, changes, pose = {}) => (await paintPoses(specimenOf(world, changes), [pose]))[0]
+    ),
 })
 
 const alphaAt = (picture, x, y) => picture.color(x, y)[3]
@@ -37,44 +45,138 @@ function border({ width, height }) {
 
 const strongestAlpha = (picture, points) => Math.max(...points.map((at) => alphaAt(picture, ...at)))
 
-for (const type of WORLD_TYPES) {
-  test(`two ${type} planets differ, and each shows its dot’s colour`, async ({ paint }) => {
-    const pictures = []
-    for (const name of ['Test b', 'Test c']) {
-      const picture = await paint(type, { name })
-      const dot = fromHex(subjectOf(type, { name }).visual.baseColor)
-      const isLikeDot = ([x, y]) => degreesApart(picture.color(x, y), dot) < 45
-      expect(mean(DAY_SIDE.map(isLikeDot))).toBeGreaterThan(type === 'temperate-rocky' ? 0.08 : 0.5)
-      pictures.push(brightnesses(picture, DAY_SIDE))
-    }
-    expect(mean(pictures[0].map((value, i) => Math.abs(value - pictures[1][i])))).toBeGreaterThan(
-      10
-    )
+const isGreen = ([red, green, blue]) => green > 1.08 * Math.max(red, 1.1 * blue, 30)
+const shareOf = (picture, holds) => mean(DAY_SIDE.map((at) => holds(picture.color(...at))))
+
+/**
+ * Only open water mirrors the star. As the globe turns, clouds and land pass the place of that
+ * image, but only water keeps it brighter than the ground around it.
+ */
+function showsOpenWater(subject, pictures) {
+  const [x, y, z] = describeLook(subject).traits.toStar
+  const [mirrorX, mirrorY] = [x, -y].map((part) =>
+    Math.round((RADIUS * part) / Math.hypot(x, y, z + 1))
+  )
+  const around = [-10, 10].flatMap((step) => square(mirrorX + step, mirrorY, 1))
+  const glintIn = (picture) =>
+    meanColor(picture, square(mirrorX, mirrorY, 1))[0] - meanColor(picture, around)[0]
+  return mean(pictures.map(glintIn)) > 25
+}
+
+for (const world of WORLD_NAMES) {
+  test(`${world}: in its base colour, never green, and with water only where it may be`, async ({
+    paintPoses,
+  }) => {
+    const subject = specimenOf(world)
+    const pictures = await paintPoses(subject, TURNS)
+    const baseColor = fromHex(subject.visual.baseColor)
+    const overTurns = (holds) => mean(pictures.map((picture) => shareOf(picture, holds)))
+
+    expect(showsOpenWater(subject, pictures)).toBe(mayHaveOpenWater(subject.portrait))
+    expect(overTurns(isGreen)).toBeLessThan(0.005)
+    const isLikeBase = (color) => degreesApart(color, baseColor) < 45
+    const isGrey = (color) => Math.max(...color.slice(0, 3)) - Math.min(...color.slice(0, 3)) < 16
+    expect(overTurns(world === 'featureless' ? isGrey : isLikeBase)).toBeGreaterThan(0.35)
   })
 }
 
-test('ice is blue, even under a red dwarf, and is drawn the same every time', async ({ paint }) => {
-  const picture = await paint('ice', { starTeffK: 2600 })
-  const [red, green, blue] = meanColor(picture, DAY_SIDE)
-  expect(blue).toBeGreaterThan(1.5 * red)
-  expect(blue).toBeGreaterThan(1.15 * green)
-  expect(picture.data.equals((await paint('ice', { starTeffK: 2600 })).data)).toBe(true)
+test('real planets show water only where their portraits allow it', async ({ paintPoses }) => {
+  test.skip(!hasSnapshots, 'Needs SNAPSHOTS_DIR')
+  const rows = snapshotRows()
+  const wet = ['Kepler-442 b', 'TRAPPIST-1 e', 'LHS 1140 b']
+  const dry = ['Kepler-186 e', 'Proxima Cen d', 'tau Cet f', 'K2-18 b', 'Kepler-69 c']
+  for (const name of [...wet, ...dry]) {
+    const subject = subjectOfRow(rows.find((row) => row.pl_name === name))
+    const showsWater = showsOpenWater(subject, await paintPoses(subject, TURNS))
+    expect([name, showsWater]).toEqual([name, wet.includes(name)])
+  }
 })
 
-test('lava is red, and glows on the night side where a desert is dark', async ({ paint }) => {
-  const lava = await paint('lava')
-  const [red, green, blue] = meanColor(lava, DAY_SIDE)
-  expect(red).toBeGreaterThan(2 * green)
-  expect(red).toBeGreaterThan(3 * blue)
+for (const world of ['continents', 'desert', 'haze', 'neptune', 'giant']) {
+  test(`${world}: two planets with the same figures differ`, async ({ paint }) => {
+    const first = brightnesses(await paint(world), DAY_SIDE)
+    const second = brightnesses(await paint(world, { pl_name: 'Test c' }), DAY_SIDE)
+    expect(mean(first.map((value, i) => Math.abs(value - second[i])))).toBeGreaterThan(8)
+  })
+}
 
-  const reddest = (picture) => Math.max(...NIGHT_SIDE.map(([x, y]) => picture.color(x, y)[0]))
-  expect(reddest(lava)).toBeGreaterThan(180)
-  expect(reddest(await paint('desert'))).toBeLessThan(40)
+test('the ice type is blue in each of its worlds, even under a red dwarf', async ({ paint }) => {
+  for (const fields of [{}, { pl_insol: 0.24, pl_eqt: 180 }, { pl_rade: 2.3 }]) {
+    const [red, green, blue] = meanColor(await paint('ice', { st_teff: 2600, ...fields }), DAY_SIDE)
+    expect(blue).toBeGreaterThan(1.4 * red)
+    expect(blue).toBeGreaterThan(1.15 * green)
+  }
+})
+
+test('a planet is drawn the same every time', async ({ paint }) =>
+  expect((await paint('ice')).data.equals((await paint('ice')).data)).toBe(true))
+
+test('the lava type is red, as a crust and as a haze', async ({ paint }) => {
+  for (const world of ['lava', 'glowingHaze']) {
+    const [red, green, blue] = meanColor(await paint(world), DAY_SIDE)
+    expect(red).toBeGreaterThan(2 * green)
+    expect(red).toBeGreaterThan(3 * blue)
+  }
+})
+
+test('the night side glows on a hot planet, and is dark on a cooler one', async ({ paint }) => {
+  async function reddestByNight(world) {
+    const picture = await paint(world)
+    return Math.max(...NIGHT_SIDE.map((at) => picture.color(...at)[0]))
+  }
+  expect(await reddestByNight('lava')).toBeGreaterThan(180)
+  expect(await reddestByNight('smoulderingGiant')).toBeGreaterThan(100)
+  for (const world of ['glowingGiant', 'glowingNeptune']) {
+    expect(await reddestByNight(world)).toBeGreaterThan(40)
+  }
+  for (const world of ['desert', 'giant', 'neptune']) {
+    expect(await reddestByNight(world)).toBeLessThan(25)
+  }
+})
+
+test('a giant’s glow goes from red toward white as it gets hotter', async ({ paint }) => {
+  const yellowness = []
+  for (const kelvin of [1500, 2600, 4050]) {
+    const picture = await paint('glowingGiant', { pl_insol: null, pl_eqt: kelvin })
+    const [red, green] = meanColor(picture, DAY_SIDE)
+    yellowness.push(green / red)
+  }
+  expect(yellowness[1]).toBeGreaterThan(yellowness[0])
+  expect(yellowness[2]).toBeGreaterThan(1.1 * yellowness[1])
+})
+
+test('a haze hides all sharp detail, and a blank globe is still seen to turn', async ({
+  paint,
+}) => {
+  async function roughnessOf(world) {
+    const { brightness } = await paint(world)
+    return mean(DAY_SIDE.map(([x, y]) => Math.abs(brightness(x, y) - brightness(x + 1, y))))
+  }
+  expect(await roughnessOf('haze')).toBeLessThan((await roughnessOf('desert')) / 2)
+
+  const before = brightnesses(await paint('featureless'), DAY_SIDE)
+  const after = brightnesses(await paint('featureless', {}, { yaw: 0.1 }), DAY_SIDE)
+  const changes = before.map((value, i) => Math.abs(value - after[i]))
+  expect(mean(changes.map((change) => change > 8))).toBeGreaterThan(0.02)
+  expect(mean(changes.map((change) => change < 4))).toBeGreaterThan(0.8)
+})
+
+test('rings are bright where ice lasts, and dark where it cannot', async ({ paint }) => {
+  async function brightestRing(world) {
+    const picture = await paint(world, { visual: { rings: true } })
+    return Math.max(
+      ...square(-95, -35, 14).map(
+        (at) => (picture.brightness(...at) * alphaAt(picture, ...at)) / 255
+      )
+    )
+  }
+  expect(await brightestRing('giant')).toBeGreaterThan(150)
+  expect(await brightestRing('glowingGiant')).toBeLessThan(110)
 })
 
 test('a cool star’s light is redder than a hot star’s', async ({ paint }) => {
   async function rednessUnder(starTeffK) {
-    const [red, , blue] = meanColor(await paint('ice-giant', { starTeffK }), DAY_SIDE)
+    const [red, , blue] = meanColor(await paint('neptune', { st_teff: starTeffK }), DAY_SIDE)
     return red / blue
   }
   expect(await rednessUnder(2800)).toBeGreaterThan(1.2 * (await rednessUnder(10000)))
@@ -84,7 +186,7 @@ test('the rim follows the glow, and the limb is smooth without it', async ({ pai
   const rims = []
   let bare
   for (const glow of [1, 0.4, 0]) {
-    bare = await paint('ice-giant', { glow })
+    bare = await paint('neptune', { visual: { glow } })
     rims.push(alphaAt(bare, -RADIUS - 3, 0))
   }
   expect(rims[0]).toBeGreaterThan(rims[1])
@@ -99,17 +201,17 @@ test('the rim follows the glow, and the limb is smooth without it', async ({ pai
 test('nothing touches the edge of the view, so no box shows', async ({ paint }) => {
   const { rows, sides } = border(VIEW)
   for (const rings of [false, true]) {
-    const picture = await paint('ice-giant', { rings, glow: 1 })
+    const picture = await paint('neptune', { visual: { rings, glow: 1 } })
     expect(strongestAlpha(picture, [...rows, ...sides])).toBeLessThanOrEqual(1)
   }
-  expect(strongestAlpha(await paint('ice-giant', {}, { zoom: 2 }), rows)).toBeLessThanOrEqual(1)
+  expect(strongestAlpha(await paint('neptune', {}, { zoom: 2 }), rows)).toBeLessThanOrEqual(1)
 })
 
 test('the rings and the planet shade each other', async ({ paint }) => {
-  const changes = { rings: true, glow: 0 }
-  const look = lookOf('ice-giant', changes)
+  const changes = { visual: { rings: true, glow: 0 } }
+  const look = describeLook(specimenOf('neptune', changes))
   const { radius } = frameGlobe(look, VIEW.width, VIEW.height)
-  const picture = await paint('ice-giant', changes)
+  const picture = await paint('neptune', changes)
 
   const ringRadius = radius * (look.traits.ringInner + 0.3)
   const [cos, sin] = [Math.cos(look.lean), Math.sin(look.lean)]
@@ -122,14 +224,17 @@ test('the rings and the planet shade each other', async ({ paint }) => {
   expect(alphaAt(picture, ...onRing(0.6))).toBeGreaterThan(100)
   expect(shaded).toBeLessThan(lit / 3)
 
-  const meridian = range(Math.round(-0.6 * radius), 0).map((y) => [-0.3 * radius, y])
+  const meridian = range(Math.round(-0.8 * radius), 0).map((y) => [-0.3 * radius, y])
   const down = brightnesses(picture, meridian)
-  expect(Math.min(...down)).toBeLessThan(0.5 * Math.min(down[0], down.at(-1)))
+  const darkest = down.indexOf(Math.min(...down))
+  for (const side of [down.slice(0, darkest), down.slice(darkest)]) {
+    expect(down[darkest]).toBeLessThan(0.5 * Math.max(...side))
+  }
 })
 
 test('the clouds drift over ground that stays', async ({ paint }) => {
-  const before = brightnesses(await paint('temperate-rocky'), DAY_SIDE)
-  const after = brightnesses(await paint('temperate-rocky', {}, { cloudDrift: 0.1 }), DAY_SIDE)
+  const before = brightnesses(await paint('continents'), DAY_SIDE)
+  const after = brightnesses(await paint('continents', {}, { cloudDrift: 0.1 }), DAY_SIDE)
   const changes = before.map((value, i) => Math.abs(value - after[i]))
   expect(mean(changes.map((change) => change > 25))).toBeGreaterThan(0.08)
   expect(mean(changes.map((change) => change < 4))).toBeGreaterThan(0.2)

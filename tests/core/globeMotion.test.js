@@ -2,8 +2,9 @@ import * as fc from 'fast-check'
 import { Euler, Vector3 } from 'three'
 
 import { frameGlobe } from '../../globe/framing.js'
+import { describeLook } from '../../globe/look.js'
 import { createMotion, MAX_ZOOM, MIN_ZOOM } from '../../globe/motion.js'
-import { lookOf } from '../support/glLooks.js'
+import { specimenOf } from '../../scripts/globe/specimens.js'
 import { holds } from '../support/property.js'
 
 const RESTING_PITCH = 0.3
@@ -95,11 +96,11 @@ test('keeps zoom and pitch within their limits, whatever is done in whatever ord
   )
 })
 
-test('rings fit any view at the default zoom, at rest and at the steepest pitch', () => {
+test('rings fit any view, or an upright one once zoomed out, at rest and at the steepest pitch', () => {
   const size = fc.integer({ min: 100, max: 1400 })
   holds(
-    fc.property(fc.string(), size, size, (name, width, height) => {
-      const look = lookOf('gas-giant', { name, rings: true })
+    fc.property(fc.nat(), size, size, (seed, width, height) => {
+      const look = describeLook(specimenOf('giant', { visual: { seed, rings: true } }))
       const { radius, maxPitch } = frameGlobe(look, width, height)
       expect(maxPitch).toBeGreaterThan(look.restingPitch - 1e-6)
 
@@ -108,7 +109,10 @@ test('rings fit any view at the default zoom, at rest and at the steepest pitch'
           new Vector3(radius * look.traits.ringOuter, 0, 0).applyEuler(
             new Euler(pitch, step / 9, -look.lean, 'XZY')
           )
-        ).every(({ x, y }) => Math.abs(x) < width / 2 && Math.abs(y) < height / 2)
+        ).every(
+          ({ x, y }) =>
+            Math.abs(x) * (height > width ? MIN_ZOOM : 1) < width / 2 && Math.abs(y) < height / 2
+        )
       )
     })
   )

@@ -1,12 +1,15 @@
-import { WORLD_TYPES } from '../../globe/look.js'
+import { describeLook } from '../../globe/look.js'
 import { createMotion } from '../../globe/motion.js'
 import { createScene } from '../../globe/scene.js'
-import { lookOf } from '../support/glLooks.js'
+import { WORLD_NAMES } from '../../globe/worldChoice.js'
+import { specimenOf } from '../../scripts/globe/specimens.js'
 import { createPhoneContext } from '../support/glPhone.js'
 
 const DOM = ['document', 'Image', 'HTMLCanvasElement', 'OffscreenCanvas', 'createImageBitmap']
 const DRAWS = /^draw(Arrays|Elements)/
-const CASES = [...WORLD_TYPES.map((type) => [type, false]), ['gas-giant', true]]
+const CASES = [...WORLD_NAMES.map((world) => [world, false]), ['giant', true]]
+
+const lookOf = (world, visual) => describeLook(specimenOf(world, { visual }))
 
 function bakedScene(look, phone = createPhoneContext()) {
   const { pose } = createMotion(look.restingPitch)
@@ -39,8 +42,8 @@ describe('the stand-in for a phone', () => {
   test('has no DOM round it', () => expect(DOM.filter((name) => name in global)).toEqual([]))
 })
 
-describe.each(CASES)('a scene of type %s, rings %s', (type, rings) => {
-  const look = lookOf(type, { rings })
+describe.each(CASES)('a scene of %s, rings %s', (world, rings) => {
+  const look = lookOf(world, { rings })
 
   test('lives and dies on what a phone has, and deletes all that it made', () => {
     const { phone, scene } = bakedScene(look)
@@ -67,7 +70,7 @@ describe.each(CASES)('a scene of type %s, rings %s', (type, rings) => {
 })
 
 test('bakes into RGBA8 only, at a size that every WebGL2 phone allows', () => {
-  const { phone } = bakedScene(lookOf('gas-giant', { rings: true }))
+  const { phone } = bakedScene(lookOf('giant', { rings: true }))
   const images = phone.callsTo(/^texImage2D$/).filter(({ args }) => args[3] > 1)
 
   expect(new Set(images.map(({ args }) => args[2]))).toEqual(new Set([phone.gl.RGBA8]))
@@ -112,6 +115,14 @@ test('can be coarsened at any moment of its bake without waiting, and then sharp
     while (!scene.isSharp()) scene.draw(pose)
     expect(phone.uniform('texelAngle')[0]).toBeCloseTo(Math.PI / 2 / 1024, 6)
   }
+})
+
+test('asks the driver nothing once it has given it something to bake for the first frame', () => {
+  const phone = createPhoneContext()
+  createScene(phone.gl, lookOf('ocean')).draw(createMotion(0).pose)
+  const afterFirstDraw = phone.calls.slice(phone.calls.findIndex(({ name }) => DRAWS.test(name)))
+  expect(phone.blockingCalls().filter((call) => afterFirstDraw.includes(call))).toEqual([])
+  expect(phone.callsTo(/InfoLog$|^getExtension$/)).toEqual([])
 })
 
 test('says why when the driver refuses a shader', () => {

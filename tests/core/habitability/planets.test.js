@@ -1,10 +1,10 @@
-import { describeVisual } from '../../../globe/visual.js'
 import { scorePlanet } from '../../../habitability/score.js'
 import { SAMPLE_ROWS } from '../../../scripts/standIn/samplePlanets.js'
 import { compareWithLabels } from '../../../scripts/training/evaluate.js'
 import { prepareRow } from '../../../scripts/training/population.js'
+import { detailsOf } from '../../support/catalogue.js'
 import { snapshotRows, withSnapshots } from '../../support/snapshots.js'
-import { EARTH, inputsOf, JUPITER, resultOf, scoreOf, VENUS } from './support.js'
+import { EARTH, JUPITER, resultOf, scoreOf, VENUS } from './support.js'
 
 test('Earth scores 90 or more, Venus is not habitable, and Jupiter scores 10 or less', () => {
   expect(resultOf(EARTH)).toMatchObject({ habitable: true, classLabel: 'Likely temperate' })
@@ -85,7 +85,7 @@ function checkNamedPlanets(loadRows) {
   })
 
   test('every lava world scores 10 or less', () => {
-    const lava = rows.filter((row) => describeVisual(row.pl_name, inputsOf(row), 0).type === 'lava')
+    const lava = rows.filter((row) => detailsOf(row).visual.type === 'lava')
     expect(lava.length).toBeGreaterThan(1)
     expect(lava.filter((row) => scoreOf(row).total > 10)).toEqual([])
   })

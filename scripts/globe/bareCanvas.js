@@ -19,28 +19,35 @@ vec4 readMap(vec3 p, float footprint) {
 }`
 
 /** A scene on a canvas of its own. Each draw reads a pixel back, which waits for the GPU. */
-function openStage({ visual, climate }, { width, height, pose, isBaked = true }) {
+function openCanvas(subject, { width, height, isBaked = true }) {
   const canvas = Object.assign(document.createElement('canvas'), { width, height })
   const gl = canvas.getContext('webgl2', { antialias: false, depth: false })
   gl.endFrameEXP = () => {}
-  const look = describeLook(visual, climate)
+  const look = describeLook(subject)
   const fragment = isBaked ? undefined : frameShader(look, unbakedReader(look.world))
-  const view = { ...createMotion(look.restingPitch).pose, ...pose }
+  const resting = createMotion(look.restingPitch).pose
   const pixel = new Uint8Array(4)
+  const drawArrays = gl.drawArrays.bind(gl)
+  let draws = 0
   let scene = null
+  gl.drawArrays = (...args) => {
+    draws++
+    drawArrays(...args)
+  }
 
-  function draw(drawnPose = view) {
+  function draw(pose) {
     scene ??= createScene(gl, look, fragment)
-    scene.draw(drawnPose)
+    scene.draw({ ...resting, ...pose })
     gl.readPixels(0, 0, 1, 1, gl.RGBA, gl.UNSIGNED_BYTE, pixel)
   }
 
   return {
     canvas,
     draw,
+    draws: () => draws,
     /** Finishes the bake, behind frames too small to cost anything. */
     sharpen() {
-      do draw({ ...view, zoom: 0.01 })
+      do draw({ zoom: 0.01 })
       while (!scene.isSharp())
     },
     close() {
@@ -50,14 +57,16 @@ function openStage({ visual, climate }, { width, height, pose, isBaked = true })
   }
 }
 
-/** A planet's picture, as a PNG data URL. */
-export function paint(subject, view) {
-  const stage = openStage(subject, view)
-  stage.sharpen()
-  stage.draw()
-  const picture = stage.canvas.toDataURL()
-  stage.close()
-  return picture
+/** A planet's pictures, as PNG data URLs. */
+export function paint(subject, view, poses) {
+  const drawing = openCanvas(subject, view)
+  drawing.sharpen()
+  const pictures = poses.map((pose) => {
+    drawing.draw(pose)
+    return drawing.canvas.toDataURL()
+  })
+  drawing.close()
+  return pictures
 }
 
 function milliseconds(work) {
@@ -68,10 +77,11 @@ function milliseconds(work) {
 
 /** Times the first frame and the bake, then baked and unbaked frames in turn, under one load. */
 export function time(subject, view, frames) {
-  const baked = openStage(subject, view)
-  const unbaked = openStage(subject, { ...view, isBaked: false })
+  const baked = openCanvas(subject, view)
+  const unbaked = openCanvas(subject, { ...view, isBaked: false })
   const firstFrame = milliseconds(baked.draw)
   const times = { firstFrame, bake: milliseconds(baked.sharpen), baked: [], unbaked: [] }
+  const bakingDraws = baked.draws()
   unbaked.sharpen()
   for (let i = 0; i < frames; i++) {
     times.baked.push(milliseconds(baked.draw))
@@ -79,5 +89,5 @@ export function time(subject, view, frames) {
   }
   baked.close()
   unbaked.close()
-  return times
+  return { ...times, draws: baked.draws() - bakingDraws }
 }

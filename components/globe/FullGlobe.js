@@ -1,0 +1,62 @@
+import { useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
+
+import { wordCaption, wordScale } from '../../globe/wording.js'
+import { worldOf } from '../../globe/worldChoice.js'
+import { GlobeCaption } from './GlobeCaption.js'
+import { GlobeControls } from './GlobeControls.js'
+import { GlobeScale } from './GlobeScale.js'
+import { GlobeView } from './GlobeView.js'
+import { useGlobe } from './useGlobe.js'
+
+/** About what the header, the scale, the caption and the controls take, in points. */
+const AROUND_GLOBE = 280
+const SCALE_SHARE_OF_SCREEN = 0.07
+const LARGEST_SCALE = 64
+
+/** The globe as large as the screen allows, with Earth to scale and buttons to move it. */
+export function FullGlobe({ details }) {
+  const { t } = useTranslation()
+  const { width, height } = useWindowDimensions()
+  const globe = useGlobe(details)
+  const { motion } = globe
+  const [zoom, setZoom] = useState(1)
+  const noteZoom = useCallback(() => setZoom(motion.settledZoom()), [motion])
+  const { visual, portrait } = details
+  const dot = {
+    name: visual.planetName,
+    world: worldOf(visual, portrait),
+    baseColor: visual.baseColor,
+  }
+  const scale = wordScale(details, t)
+  const scaleWidth = Math.min(LARGEST_SCALE, Math.round(height * SCALE_SHARE_OF_SCREEN))
+
+  function zoomTo(next) {
+    motion.easeZoomTo(next)
+    noteZoom()
+  }
+
+  function recentre() {
+    motion.recentre()
+    noteZoom()
+  }
+
+  return (
+    <>
+      <GlobeView
+        globe={globe}
+        expectedSize={{ width, height: height - AROUND_GLOBE }}
+        onPinchEnd={noteZoom}
+      />
+      <View className='gap-2 px-4 pb-3'>
+        {/* Opaque, since beside a giant Earth is no larger than a star. */}
+        <View className='gap-2 rounded-lg bg-sheet p-3'>
+          {scale && <GlobeScale scale={scale} dot={dot} widest={scaleWidth} />}
+          <GlobeCaption {...wordCaption(details, t)} isCentred />
+        </View>
+        <GlobeControls zoom={zoom} onZoom={zoomTo} onRecentre={recentre} />
+      </View>
+    </>
+  )
+}

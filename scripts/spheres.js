@@ -1,0 +1,76 @@
+// Draws the small spheres of the list into assets/spheres.png, with the globe's own shaders.
+import { writeFileSync } from 'node:fs'
+
+import { PNG } from 'pngjs'
+
+import { COLORS_OF_WORLD } from '../globe/baseColors.js'
+import { fromHex } from '../globe/color.js'
+import { frameGlobe } from '../globe/framing.js'
+import { describeLook } from '../globe/look.js'
+import { SHEET } from '../globe/sphereSheet.js'
+import { isIncandescent, WORLD_NAMES } from '../globe/worldChoice.js'
+import { runCommand } from './command.js'
+import { paintIn, withBarePage } from './globe/barePage.js'
+import { specimenOf } from './globe/specimens.js'
+
+const FILE = 'assets/spheres.png'
+const CELL = SHEET.cellPixels
+const NEUTRAL = '#a8a8a8'
+
+/** A night side is never quite black, so that the sphere keeps its outline on a dark row. */
+const LEAST_LIGHT = 0.16
+
+/** The steps to which red, green, blue and alpha are rounded, unseen at this size, to save bytes. */
+const STEPS = [17, 17, 17, 5]
+
+/** A world that comes in many hues is drawn in grey, so that its pattern suits them all. */
+function subjectFor(world, row) {
+  const fields = { pl_name: `Sphere ${row}`, visual: { glow: 0.5 } }
+  const subject = specimenOf(world, fields)
+  const hasOneHue = world in COLORS_OF_WORLD || isIncandescent(subject.portrait)
+  return hasOneHue ? subject : { ...subject, visual: { ...subject.visual, baseColor: NEUTRAL } }
+}
+
+/** The most transparent colour that gives `seen` when it is laid over `ground`. */
+function unmix(seen, ground) {
+  const alphas = seen.map((part, i) =>
+    part > ground[i] ? (part - ground[i]) / (1 - ground[i]) : 1 - part / ground[i]
+  )
+  const alpha = Math.max(...alphas, 1e-6)
+  return [...seen.map((part, i) => ground[i] + (part - ground[i]) / alpha), alpha]
+}
+
+async function drawCell(page, subject) {
+  // A little larger than the cell, so that the view's round edge cuts only solid sphere.
+  const zoom = (CELL / 2 + 1.5) / frameGlobe(describeLook(subject), CELL, CELL).radius
+  const view = { width: 2 * CELL, height: 2 * CELL }
+  const [png] = await paintIn(page, subject, view, [{ zoom: zoom / 2, pitch: 0.2 }])
+  const picture = PNG.sync.read(png)
+  const cell = new PNG({ width: CELL, height: CELL })
+  PNG.bitblt(picture, cell, CELL / 2, CELL / 2, CELL, CELL, 0, 0)
+
+  const ground = fromHex(subject.visual.baseColor)
+  for (let at = 0; at < cell.data.length; at += 4) {
+    const seen = ground.map((part, i) => Math.max(cell.data[at + i] / 255, LEAST_LIGHT * part))
+    const layer = cell.data[at + 3] < 255 ? [0, 0, 0, 0.5] : unmix(seen, ground)
+    cell.data.set(
+      layer.map((part, i) => STEPS[i] * Math.round((255 * part) / STEPS[i])),
+      at
+    )
+  }
+  return cell
+}
+
+await runCommand(async () => {
+  const sheet = new PNG({ width: SHEET.columns * CELL, height: SHEET.rows * CELL })
+  await withBarePage(async (page) => {
+    for (const [column, world] of WORLD_NAMES.entries()) {
+      for (let row = 0; row < SHEET.rows; row++) {
+        const cell = await drawCell(page, subjectFor(world, row))
+        PNG.bitblt(cell, sheet, 0, 0, CELL, CELL, column * CELL, row * CELL)
+      }
+    }
+  })
+  writeFileSync(FILE, PNG.sync.write(sheet, { deflateStrategy: 0, filterType: 0 }))
+  console.log(`Wrote ${FILE}`)
+})
