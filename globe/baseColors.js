@@ -29,7 +29,7 @@ const HAZE_OF_TYPE = {
 
 /** Methane makes a cool Neptune blue. Warmth turns it to soot, and then the soot glows. */
 const NEPTUNES = [
-  { belowK: KELVIN.scorched, colors: ['#7cc8e8', '#86d6d6', '#6aa4ee', '#70c8cc', '#5a8ce6'] },
+  { belowK: KELVIN.scorched, colors: ['#7cc8e8', '#86d2e4', '#6aa4ee', '#70c0d8', '#5a8ce6'] },
   { belowK: 600, colors: ['#a498cc', '#b49cb8', '#9c8cc0', '#c4a4ac', '#ac8cac'] },
   { belowK: 800, colors: ['#c88c84', '#d0a084', '#bc8488', '#d4987c'] },
   { belowK: KELVIN.molten, colors: ['#dc8460', '#d07460', '#dc945c', '#c46c64'] },

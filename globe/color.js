@@ -21,6 +21,9 @@ export function vary(color, { hue = 0, saturation = 1, brightness = 1 }) {
   })
 }
 
+/** Which way round the hues deepens a colour toward violet: up from a blue, down from a red. */
+export const towardViolet = ([red, green]) => (green > red ? 1 : -1)
+
 /** How far a value has gone from one bound to another, from 0 to 1. */
 export const shareBetween = (value, from, to) => clamp((value - from) / (to - from), 0, 1)
 

@@ -44,7 +44,7 @@ const TO_STAR_UNDER_RINGS = [-0.8, -0.22, 0.56]
 const unit = (vector) => vector.map((part) => part / Math.hypot(...vector))
 
 /** What the frame shader asks of every world, for one that does not say. */
-const PLAIN_TRAITS = { limbDarkening: 0, haze: 0, emissionByDay: 1, emissionByNight: 1 }
+const PLAIN_TRAITS = { limbDarkening: 0, haze: 0, emissionByDay: 1, emissionByNight: [1, 1, 1] }
 
 /** The part of a planet's Assessment that its look is made from. */
 export const subjectOf = ({ visual, portrait, inputs }) => ({

@@ -1,4 +1,4 @@
-// Draws a sheet of planets, two of each world: npm run gallery [-- FILE]
+// Draws a sheet of planets, three of each world: npm run gallery [-- FILE]
 import escape from 'lodash/escape.js'
 import groupBy from 'lodash/groupBy.js'
 import sortBy from 'lodash/sortBy.js'
@@ -12,23 +12,24 @@ import { subjectOfRow } from './globe/specimens.js'
 import { loadRows } from './standIn/rows.js'
 import { SAMPLE_ROWS } from './standIn/samplePlanets.js'
 
-const COLUMNS = 6
-const CELL_POINTS = 256
+const COLUMNS = 9
+const CELL_POINTS = 220
 const SHEET = 'build/gallery.png'
 const COMPACT_SHEET = 'build/gallery.jpg'
 
-/** How far along a world's planets, from cold to hot, each of its two is looked for. */
+/** How far along a world's planets, from cold to hot, each of its three is looked for. */
 const PLACES = [
-  { share: 0.2, hasRings: true },
+  { share: 0.02, hasRings: true },
+  { share: 0.3, hasRings: false },
   { share: 0.97, hasRings: false },
 ]
 
-function pickTwo(subjects) {
+function pickRange(subjects) {
   if (subjects.length <= PLACES.length) return subjects
   const byWarmth = sortBy(subjects, ({ portrait }) => portrait.temperatureK ?? 0)
   return PLACES.map(({ share, hasRings }) => {
     const from = Math.floor(share * byWarmth.length)
-    const near = byWarmth.slice(from, from + 10)
+    const near = byWarmth.slice(from, from + Math.ceil(byWarmth.length / 10))
     return near.find(({ visual }) => visual.rings === hasRings) ?? near[0]
   })
 }
@@ -61,7 +62,7 @@ await runCommand(async () => {
   const byWorld = groupBy(subjects, ({ visual, portrait }) => worldOf(visual, portrait))
   await withBarePage(async (page) => {
     const figures = []
-    for (const subject of WORLD_NAMES.flatMap((world) => pickTwo(byWorld[world] ?? []))) {
+    for (const subject of WORLD_NAMES.flatMap((world) => pickRange(byWorld[world] ?? []))) {
       figures.push(await drawFigure(page, subject))
     }
     await page.setContent(sheetHtml(figures))

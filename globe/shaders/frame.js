@@ -112,7 +112,7 @@ vec3 lightPlanet(vec3 normal) {
   vec3 albedo = toLinear(surface.color);
   vec3 color = (albedo + glint) * toLinear(starlight) * sunset(height) * light;
   color = withClouds(color + albedo * NIGHT_LIGHT, p, starward, footprint, height);
-  color += surface.emission * facing * facing * mix(emissionByNight, emissionByDay, smoothstep(-0.35, 0.95, height));
+  color += surface.emission * facing * facing * mix(emissionByNight, vec3(emissionByDay), smoothstep(-0.35, 0.95, height));
 
   float slant = 1.0 - normal.z;
   float air = glow * (0.012 + 0.8 * slant * slant * slant) + haze * slant * slant;

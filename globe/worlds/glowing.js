@@ -15,6 +15,7 @@ const INCANDESCENCE = [
 
 /** The range of temperature among a planet's clouds, as shares of its own. */
 const COOLEST_SHARE = 0.66
+const COOLEST_SHARE_OVER_OWN_HEAT = 0.52
 const HOTTEST_SHARE = 1.2
 
 /** A planet that heats itself is drawn as at least this hot, so that its glow can be seen. */
@@ -36,6 +37,9 @@ export const scorchOf = ({ climate, temperatureK }) =>
 /** Glowing gas is dark, and what it does reflect is reddened. */
 const SOOT = [0.72, 0.5, 0.4]
 
+/** A night side is cooler, and so redder as well as dimmer. */
+const COOLED_BY_NIGHT = [0.17, 0.045, 0.012]
+
 /** Starlight is too weak to matter beside a planet's own heat. */
 const FAINT_LIGHT = [0.36, 0.26, 0.3]
 
@@ -45,9 +49,12 @@ export function glowTraits(portrait) {
   const isSelfHeated = portrait.climate === 'glowing'
   return {
     hotGlow: colorAt(INCANDESCENCE, kelvin * HOTTEST_SHARE),
-    coolGlow: colorAt(INCANDESCENCE, kelvin * COOLEST_SHARE),
+    coolGlow: colorAt(
+      INCANDESCENCE,
+      kelvin * (isSelfHeated ? COOLEST_SHARE_OVER_OWN_HEAT : COOLEST_SHARE)
+    ),
     reflectance: isSelfHeated ? FAINT_LIGHT : blend([1, 1, 1], SOOT, incandescenceAt(kelvin)),
-    emissionByNight: isSelfHeated ? 0.7 : 0.09,
+    emissionByNight: isSelfHeated ? [0.75, 0.65, 0.6] : COOLED_BY_NIGHT,
   }
 }
 

@@ -1,4 +1,4 @@
-import { blend, fromHex, lighten, vary } from '../color.js'
+import { blend, fromHex, lighten, towardViolet, vary } from '../color.js'
 import { isIncandescent } from '../worldChoice.js'
 import { glowingMaterial, glowTraits, scorchOf } from './glowing.js'
 
@@ -31,24 +31,39 @@ vec4 surfaceMap(vec3 p) {
 const hazy = (traits) => ({ map, material: glowingMaterial({ relief: 0.003 }), traits })
 
 /** Seen edge on, any fine haze scatters blue, as Titan's does. */
-const SCATTERED_BLUE = fromHex('#a4c0ff')
+const SCATTERED_BLUE = fromHex('#9cc8ff')
 
 /** A sub-Neptune, or any planet too light to be bare rock. Heat stirs it. */
 export const haze = hazy(({ base, between, portrait }) => ({
   ...glowTraits(portrait),
-  deepHaze: vary(base, { hue: between(-14, 4), saturation: 1.45, brightness: 0.56 }),
-  midHaze: vary(base, { saturation: 1.1, brightness: 0.86 }),
-  highHaze: lighten(vary(base, { hue: between(0, 14) }), 0.4),
-  hood: vary(base, { hue: between(-24, 12), saturation: 0.7, brightness: between(0.6, 1.05) }),
-  airColor: blend(lighten(base, 0.3), SCATTERED_BLUE, isIncandescent(portrait) ? 0.1 : 0.45),
+  deepHaze: vary(base, {
+    hue: towardViolet(base) * between(2, 14),
+    saturation: 1.45,
+    brightness: 0.56,
+  }),
+  midHaze: vary(base, { saturation: 1.25, brightness: 0.88 }),
+  highHaze: lighten(
+    vary(base, { hue: towardViolet(base) * between(-10, 0), brightness: 1.08 }),
+    0.42
+  ),
+  hood: vary(base, {
+    hue: towardViolet(base) * between(-8, 24),
+    saturation: 1,
+    brightness: between(0.6, 1.1),
+  }),
+  airColor: blend(
+    lighten(vary(base, { saturation: 1.3, brightness: 1.15 }), 0.2),
+    SCATTERED_BLUE,
+    isIncandescent(portrait) ? 0 : 0.35
+  ),
   sweep: between(-1.2, 1.2),
   unrest: between(0.012, 0.03) + 0.008 * scorchOf(portrait),
   layering: between(1.6, 3.8),
   beltCount: between(4, 11),
-  contrast: between(0.32, 0.44) + 0.1 * scorchOf(portrait),
+  contrast: between(0.42, 0.54) + 0.06 * scorchOf(portrait),
   hoodLatitude: between(0.66, 0.86),
   limbDarkening: 0.7,
-  haze: 0.75,
+  haze: 0.55,
 }))
 
 const SULPHUR = fromHex('#fff4d8')

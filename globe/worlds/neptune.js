@@ -1,4 +1,4 @@
-import { blend, lighten, vary } from '../color.js'
+import { blend, lighten, towardViolet, vary } from '../color.js'
 import { glowingMaterial, glowTraits, scorchOf } from './glowing.js'
 
 const map = /* glsl */ `
@@ -31,8 +31,7 @@ const METHANE_ICE = [0.95, 0.98, 1]
 /** Calm, with white cirrus, when it is cold. Heat stirs it, and stains the cirrus. */
 function traits({ base, between, portrait }) {
   const scorch = scorchOf(portrait)
-  // Depth turns a blue toward violet, and a red too, which is the other way round the hues.
-  const toDeeper = base[1] > base[0] ? 1 : -1
+  const toDeeper = towardViolet(base)
   return {
     ...glowTraits(portrait),
     deepAir: vary(base, {
@@ -41,7 +40,7 @@ function traits({ base, between, portrait }) {
       brightness: 0.62 - 0.1 * scorch,
     }),
     midAir: vary(base, { saturation: 1.15, brightness: 0.84 }),
-    highHaze: lighten(vary(base, { hue: toDeeper * between(-18, 0) }), 0.22),
+    highHaze: lighten(vary(base, { hue: toDeeper * between(-10, 0) }), 0.22),
     cirrusColor: blend(METHANE_ICE, lighten(vary(base, { hue: 20 }), 0.45), scorch),
     airColor: lighten(base, 0.2),
     unrest: 1 + 1.6 * scorch,

@@ -30,7 +30,7 @@ function pictureOf(details) {
 }
 
 const isHot = ({ portrait }) => ['molten', 'glowing'].includes(portrait.climate)
-const isGreen = ([red, green, blue]) => green > red && green > blue
+const isGreen = ([red, green, blue]) => green > 1.05 * Math.max(red, blue)
 const isBlue = ([red, green, blue]) => blue > 2 * red && blue > 1.3 * green
 const isRed = ([red, green, blue]) => red > 2.5 * Math.max(green, blue)
 const always = () => true
@@ -49,9 +49,10 @@ const RULES = {
     (p) => p.showsWater && p.portrait.climate !== 'temperate' && p.visual.type !== 'ice',
     (p) => (p.portrait.climate === 'coldEdge' ? p.traits.iceLine < 0.5 : p.traits.iceLine > 0.95),
   ],
-  'land is never green': [
-    (p) => p.showsWater,
-    ({ traits }) => !['basalt', 'clay', 'ochre', 'sand', 'shore'].some((it) => isGreen(traits[it])),
+  'nothing is green, which would say that something lives there': [
+    always,
+    ({ traits: { noiseOrigin, toStar, ...rest } }) =>
+      !Object.values(rest).filter(Array.isArray).some(isGreen),
   ],
   'ground shows only on a planet that has some, and whose climate is known': [
     (p) => p.showsGround,
