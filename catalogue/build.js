@@ -1,14 +1,18 @@
 import omit from 'lodash/omit.js'
 
+import { COLUMNS } from '../planet/columns.js'
 import { planetCursor, tableFromRows } from '../planet/record.js'
 import { rowsByName } from './archive/reply.js'
-import { assessPlanet } from './assessment.js'
+import { assessForList } from './assessment.js'
 import { INDEX_COLUMNS, ROW_COLUMNS, WORKING_COLUMNS } from './derivedColumns.js'
 import { sortNames } from './search/sorts.js'
 import { joinPages } from './table.js'
 
-const ROWS_PER_STEP = 100
+const ROWS_PER_STEP = 200
 const READ_SHARE = 0.3
+
+// The names are read first, to sort the rows by.
+const UNREAD_COLUMNS = COLUMNS.filter(({ field }) => field !== 'name')
 
 function* inSteps(count, progressFrom, progressTo, makePage) {
   const pages = []
@@ -24,7 +28,7 @@ function assessRows(moveTo, start, end) {
   const takers = columns.map(([, take]) => take)
   const cells = columns.map(() => [])
   for (let row = start; row < end; row++) {
-    const assessment = assessPlanet(moveTo(row))
+    const assessment = assessForList(moveTo(row))
     for (let i = 0; i < takers.length; i++) cells[i][row - start] = takers[i](assessment)
   }
   return Object.fromEntries(columns.map(([field], i) => [field, cells[i]]))
@@ -49,7 +53,7 @@ export function* buildTable(rows) {
   const byName = yield* rowsByName(rows)
   const names = yield* sortNames([...byName.keys()])
   const planets = yield* inSteps(names.length, 0, READ_SHARE, (start, end) =>
-    tableFromRows(names.slice(start, end).map((name) => byName.get(name)))
+    tableFromRows(names.slice(start, end).map(byName.get, byName), UNREAD_COLUMNS)
   )
-  return yield* deriveTable(planets)
+  return yield* deriveTable({ name: names, ...planets })
 }

@@ -17,7 +17,8 @@ export const ROW_COLUMNS = {
 
 /** The same, for values that only the index columns need. They are not stored. */
 export const WORKING_COLUMNS = {
-  unroundedScore: ({ score }) => score.output,
+  // Planets that score 0 stay in name order.
+  unroundedScore: ({ score }) => (score.total === 0 ? 0 : score.output),
 }
 
 /** Columns that take the whole table, with the columns above, to work out. */

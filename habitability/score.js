@@ -16,3 +16,6 @@ export const CLASS_LABELS = {
 
 /** Gives the Score of a Planet, from it, its Inputs and its Portrait. */
 export const { scorePlanet } = scorer
+
+/** The same, and quicker for a whole catalogue, but a total of 0 may not have its true `parts`. */
+export const { scoreForList } = scorer

@@ -1,5 +1,7 @@
+import { RADIUS } from '../planet/thresholds.js'
 import { hashText } from '../utils/random.js'
 import { computeFactors } from './factors.js'
+import { BLAZING_LIGHT } from './model/features.js'
 import { loadNetwork } from './model/network.js'
 
 export const FEWEST_KEY_INPUTS = 2
@@ -43,11 +45,24 @@ export const scorerWith = (partsOf) => (planet, inputs, portrait) => {
   return score
 }
 
+const NO_CHANCE = { zone: 0, surface: 0, setting: 0 }
+
+/** Most planets are blazing or giants, and the network gives every one of those a total of 0. */
+const skippingHopeless = (network) => (planet, inputs, portrait, factors) =>
+  inputs.starlight > BLAZING_LIGHT || inputs.radius > RADIUS.giant
+    ? NO_CHANCE
+    : network(planet, inputs, portrait, factors)
+
 /** Scores with the network that `weights` describe, or with the weighted mean if they are unusable. */
 export function createScorer(weights) {
   const network = loadNetwork(weights)
   const modelVersion = network
     ? `network-${hashText(JSON.stringify(weights)).toString(16)}`
     : 'fallback-weighted-mean'
-  return { scorePlanet: scorerWith(network), modelVersion, isFallback: !network }
+  return {
+    scorePlanet: scorerWith(network),
+    scoreForList: scorerWith(network && skippingHopeless(network)),
+    modelVersion,
+    isFallback: !network,
+  }
 }

@@ -7,10 +7,11 @@ export const toLightYears = (parsecs) =>
   parsecs === null ? null : parsecs * LIGHT_YEARS_PER_PARSEC
 
 /** Archive rows as a table: one array per field, with null for each missing value. */
-export function tableFromRows(rows) {
+export function tableFromRows(rows, columns = COLUMNS) {
   const table = {}
-  for (const { archive, field, kind } of COLUMNS)
+  for (const { archive, field, kind } of columns) {
     table[field] = CELL_KINDS[kind].read(rows, archive)
+  }
   return table
 }
 

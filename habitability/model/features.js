@@ -20,7 +20,7 @@ export const FEATURES = {
 export const EDGE_REACH = 0.55
 
 // Under more light than this no star's zone is near, so one stands for all and the fit is spared.
-const BLAZING_LIGHT = 8
+export const BLAZING_LIGHT = 8
 const DIMMEST_ZONE = habitableZone(COOLEST_FITTED_K)
 
 /** A factor that cannot be computed counts as half marks. */

@@ -1,10 +1,16 @@
+import isMatch from 'lodash/isMatch.js'
+import mapValues from 'lodash/mapValues.js'
+
+import { assessPlanet } from '../../catalogue/assessment.js'
 import { ROW_COLUMNS } from '../../catalogue/derivedColumns.js'
-import { detailsAt } from '../../catalogue/details.js'
 import { installCatalogue } from '../../catalogue/install.js'
-import { summaryAt } from '../../catalogue/list.js'
+import { createList, summaryAt } from '../../catalogue/list.js'
 import { openCatalogue } from '../../catalogue/open.js'
+import { planetAt } from '../../planet/record.js'
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
+import { tableOfRows } from '../support/catalogue.js'
 import { createStorage } from '../support/storageDouble.js'
+import { GENERATED_CATALOGUES, WHOLE_CATALOGUES } from './portrait/catalogues.js'
 
 const META = 'exoplanets:meta'
 const CACHE = 'exoplanets:catalogue:1:cache:0'
@@ -36,17 +42,18 @@ async function openInAnotherRelease(arrange) {
   return { ...(await open(store)), wasRebuilt: (await storedGeneration()) !== before }
 }
 
-test('a row agrees with the page that it opens', () => {
-  for (const row of catalogue.table.name.keys()) {
-    const { planet, score } = detailsAt(catalogue.table, row)
-    expect(summaryAt(catalogue.list, row)).toMatchObject({
-      name: planet.name,
-      total: score.total,
-      verdict: score.verdict,
-      disputed: planet.extra.disputed,
+test.each([...WHOLE_CATALOGUES, ...GENERATED_CATALOGUES])(
+  'in %s, every row agrees with the page that it opens',
+  (_, rowsOf) => {
+    const list = createList(tableOfRows(rowsOf()))
+    const disagreeing = list.table.name.filter((name, row) => {
+      const page = assessPlanet(planetAt(list.table, row))
+      const expected = mapValues(ROW_COLUMNS, (take) => take(page))
+      return !isMatch(summaryAt(list, row), { ...expected, disputed: page.planet.extra.disputed })
     })
+    expect(disagreeing).toEqual([])
   }
-})
+)
 
 test.each([
   ['outdated', outdate],

@@ -36,10 +36,10 @@ test('missing values sort last, and ties by name', () => {
   expect(find({ sort: 'year' })).toEqual(['C', 'B', 'D', 'A'])
 })
 
-test('the score sorts on the unrounded output, with the unscored last', () => {
+test('the score sorts on the unrounded output above 0, with the unscored last', () => {
   const outputs = finderFor(ROWS)({ sort: 'score' })
-    .map((name) => assessPlanet(findPlanet(name, ROWS)).score.output)
-    .map((output) => output ?? -1)
+    .map((name) => assessPlanet(findPlanet(name, ROWS)).score)
+    .map(({ total, output }) => (total === 0 ? 0 : (output ?? -1)))
   expect(outputs.at(-1)).toBe(-1)
   expect(outputs).toEqual([...outputs].sort((a, b) => b - a))
 })
