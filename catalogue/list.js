@@ -1,9 +1,9 @@
 import once from 'lodash/once.js'
-import range from 'lodash/range.js'
 
 import { toLightYears } from '../planet/record.js'
 import { ROW_COLUMNS } from './derivedColumns.js'
 import { indexNames } from './search/nameIndex.js'
+import { ordersOf } from './search/sorts.js'
 import { recordAt } from './table.js'
 
 /** The archive's fields that the list has from launch. To give it another, add a line. */
@@ -20,9 +20,13 @@ const SUMMARY_FIELDS = [...LISTED_FIELDS, ...Object.keys(ROW_COLUMNS)]
 
 function methodsByCount(column) {
   const counts = new Map()
-  for (let row = 0; row < column.length; row++) {
-    counts.set(column[row], (counts.get(column[row]) ?? 0) + 1)
-  }
+  // In name order a method comes in long runs, and each is counted at its end.
+  let runStart = 0
+  column.forEach((method, row) => {
+    if (method === column[row + 1]) return
+    counts.set(method, (counts.get(method) ?? 0) + row + 1 - runStart)
+    runStart = row + 1
+  })
   counts.delete(null)
   return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a))
 }
@@ -31,7 +35,7 @@ function methodsByCount(column) {
 export function createList(table) {
   return {
     table,
-    byName: range(table.name.length),
+    orders: ordersOf(table),
     // Built when the search is first used, so that launch does not pay for it.
     nameIndex: once(() => indexNames(table)),
     methods: methodsByCount(table.discoveryMethod),

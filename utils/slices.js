@@ -26,12 +26,15 @@ export function runAtOnce(work) {
   }
 }
 
-/** Like `items.map`, as work that can be sliced. It reports no progress. */
-export function* mapInSteps(items, convert) {
+/** Converts `items` a batch at a time, as work that can be sliced. It reports no progress. */
+export function* batchesInSteps(items, convertBatch) {
   const batches = []
   for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
-    batches.push(items.slice(start, start + ITEMS_PER_STEP).map(convert))
+    batches.push(convertBatch(items.slice(start, start + ITEMS_PER_STEP)))
     yield 0
   }
   return [].concat(...batches)
 }
+
+/** Like `items.map`, as work that can be sliced. */
+export const mapInSteps = (items, convert) => batchesInSteps(items, (batch) => batch.map(convert))

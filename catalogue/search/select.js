@@ -1,6 +1,5 @@
 import { tidySearch } from './keys.js'
 import { FIT, matchNames, otherNameAt } from './matches.js'
-import { orderOf } from './sorts.js'
 import { suggestName } from './suggestion.js'
 
 const NO_TEXT = { texts: null, needle: '', letter: '' }
@@ -42,7 +41,7 @@ function filterRows(rows, list, { methods = [], habitableOnly }) {
  *   `hiddenCount` is how many planets match the search text, but not the filters.
  */
 export function selectPlanets(list, query) {
-  const order = orderOf(list, query.sort ?? 'name')
+  const order = list.orders[query.sort ?? 'name']()
   const text = tidySearch(query.search ?? '')
   if (text === '') {
     return { rows: filterRows(order, list, query), hiddenCount: 0, otherNameAt: () => null }

@@ -1,13 +1,18 @@
-import { mapInSteps } from '../../utils/slices.js'
+import mapValues from 'lodash/mapValues.js'
+import once from 'lodash/once.js'
+
+import { batchesInSteps, mapInSteps } from '../../utils/slices.js'
 
 /**
  * Every sort: a field of the table, and whether it rises (1) or falls (-1). The table itself is in
  * name order. A new entry needs only its label, in `explore.sorts` of localization/en/common.js.
+ * Its order is stored unless the field `isListed`: the list then sorts itself when first asked,
+ * which spares every import and launch.
  */
 const SORT_TABLE = {
   name: null,
-  distance: { field: 'distanceParsec', direction: 1 },
-  year: { field: 'discoveryYear', direction: -1 },
+  distance: { field: 'distanceParsec', direction: 1, isListed: true },
+  year: { field: 'discoveryYear', direction: -1, isListed: true },
   score: { field: 'unroundedScore', direction: -1 },
 }
 
@@ -15,27 +20,39 @@ export const SORTS = Object.keys(SORT_TABLE)
 
 const columnOf = (sort) => `${sort}Order`
 
-/** How the import works out each sort's order, by the name of the column that stores it. */
+/** How the import works out each stored order, by the name of its column. */
 export const ORDER_COLUMNS = Object.fromEntries(
   Object.entries(SORT_TABLE)
-    .filter(([, by]) => by !== null)
+    .filter(([, by]) => by !== null && !by.isListed)
     .map(([sort, by]) => [columnOf(sort), (table) => orderBy(table[by.field], by.direction)])
 )
 
-/** A list's row numbers in the order of a sort. */
-export const orderOf = (list, sort) => (SORT_TABLE[sort] ? list.table[columnOf(sort)] : list.byName)
+/** For each sort, a function that gives the row numbers of a list's table in that order. */
+export const ordersOf = (table) =>
+  mapValues(SORT_TABLE, (by, sort) =>
+    once(() => {
+      if (by === null) return [...table.name.keys()]
+      return by.isListed ? orderBy(table[by.field], by.direction) : table[columnOf(sort)]
+    })
+  )
 
 const DIGIT_ZERO = 48
 
 // A number's length goes before it, so that plain text order puts 2 before 10.
 const withLength = (_, digits) => String.fromCharCode(DIGIT_ZERO + digits.length) + digits
 
-/** Sorts names as people do: Kepler-2 before Kepler-10, whatever the case. Names hold no tab. */
+function sortKeysOf(names) {
+  // One long string is quicker than many short ones without a JIT.
+  const keys = names
+    .join('\n')
+    .toLowerCase()
+    .replace(/0*(\d+)/g, withLength)
+  return keys.split('\n').map((key, i) => `${key}\t${names[i]}`)
+}
+
+/** Sorts as people do: Kepler-2 before Kepler-10, in any case. Names hold no tab or line feed. */
 export function* sortNames(names) {
-  const keys = yield* mapInSteps(
-    names,
-    (name) => `${name.toLowerCase().replace(/0*(\d+)/g, withLength)}\t${name}`
-  )
+  const keys = yield* batchesInSteps(names, sortKeysOf)
   keys.sort()
   return yield* mapInSteps(keys, (key) => key.slice(key.lastIndexOf('\t') + 1))
 }
