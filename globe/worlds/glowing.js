@@ -31,8 +31,12 @@ function kelvinOf(portrait) {
 const incandescenceAt = (kelvin) => shareBetween(kelvin, 0.8 * KELVIN.molten, KELVIN.ultraHot)
 
 /** From 0 on a mild planet to 1 where rock would melt. An unknown climate counts as cold. */
-export const scorchOf = ({ climate, temperatureK }) =>
-  climate === 'unknown' ? 0 : shareBetween(temperatureK ?? Infinity, 300, KELVIN.molten)
+export function scorchOf(portrait) {
+  if (isIncandescent(portrait)) return 1
+  return portrait.climate === 'unknown'
+    ? 0
+    : shareBetween(portrait.temperatureK, 300, KELVIN.molten)
+}
 
 /** Glowing gas is dark, and what it does reflect is reddened. */
 const SOOT = [0.72, 0.5, 0.4]
