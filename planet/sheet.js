@@ -32,6 +32,10 @@ function remarkOn(field, portrait, t) {
   return field === 'hostName' && star !== 'unknown' ? t(`portrait:stars.${star}`) : null
 }
 
+/** What stands beside a Figure in a table: the portrait's remark on its field, or else its mark. */
+export const noteOn = (field, { mark }, portrait, t) =>
+  remarkOn(field, portrait, t) ?? (mark && t(`properties:notes.${mark}`))
+
 function wordFigure({ value, mark }, { unit, format, per }, t) {
   const text = FORMATS[format](per ? value / per : value, t)
   return withMarkAsSign(unit ? withUnit(unit, text, t) : text, mark)
@@ -48,8 +52,7 @@ function describeProperty({ planet, portrait }, property, t) {
   const label = t(`properties:labels.${field}`)
   const figure = listedFigure(planet, source)
   if (figure === null) return { field, label, text: null, note: null }
-  const note =
-    remarkOn(source, portrait, t) ?? (figure.mark && t(`properties:notes.${figure.mark}`))
+  const note = noteOn(source, figure, portrait, t)
   return { field, label, text: wordFigure(figure, property, t), note }
 }
 

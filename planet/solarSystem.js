@@ -15,3 +15,30 @@ export const EARTH_EQ_TEMP_K = 255
 
 /** In Earth's units. */
 export const JUPITER = { radius: 11.209, mass: 317.83 }
+
+export const EARTH_WIDTH_KM = 12_756
+
+/** In m/s². */
+export const EARTH_GRAVITY = 9.8
+
+const SUN_COLUMNS = { st_teff: SUN_TEFF_K, st_rad: 1, st_mass: 1, st_lum: 0, st_age: SUN_AGE_GYR }
+
+/** Earth and Jupiter as the archive would list them. */
+export const SOLAR_ROWS = {
+  earth: {
+    ...SUN_COLUMNS,
+    pl_rade: 1,
+    pl_bmasse: 1,
+    pl_insol: 1,
+    pl_eqt: EARTH_EQ_TEMP_K,
+    pl_orbper: DAYS_PER_YEAR,
+  },
+  jupiter: {
+    ...SUN_COLUMNS,
+    pl_rade: JUPITER.radius,
+    pl_bmasse: JUPITER.mass,
+    pl_insol: 0.037,
+    pl_eqt: 110,
+    pl_orbper: 4332.6,
+  },
+}

@@ -14,3 +14,15 @@ export const colors = {
 }
 
 export const fonts = { display: 'Baumans' }
+
+/** A star on the zone strip, by its kind. Any other kind is white. */
+export const starColors = {
+  brownDwarf: '#b45353',
+  redDwarf: '#fb7a4d',
+  orangeDwarf: '#fdba74',
+  sunLike: '#fef08a',
+  subgiant: '#fde68a',
+  giant: '#fb923c',
+  hot: '#dbeafe',
+  hotSubdwarf: '#bfdbfe',
+}

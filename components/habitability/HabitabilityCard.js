@@ -1,55 +1,60 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { explainScore } from '../../habitability/explain/card.js'
-import { IS_FALLBACK } from '../../habitability/score.js'
-import { HABITABLE_FACTOR } from '../../habitability/scorer.js'
 import { Panel } from '../Panel.js'
 import { Caption } from '../Typography.js'
-import { EstimateNote } from './EstimateNote.js'
-import { FactorBar } from './FactorBar.js'
+import { FactorBars } from './FactorBars.js'
 import { InsightList } from './InsightList.js'
+import { Rule } from './Rule.js'
+import { ScoreParts } from './ScoreParts.js'
 import { ScoreSummary } from './ScoreSummary.js'
-import { ZoneChart } from './ZoneChart.js'
+import { SystemChart } from './SystemChart.js'
 
-const Rule = () => <View className='my-1 h-[1px] bg-white/10' />
-
-/** A planet's score and the reasons for it. `score` is the record that scoreInputs gives. */
-export function HabitabilityCard({ details }) {
-  const { score } = details
+/**
+ * A planet's score and the reasons for it. Where there is no score to speak of, what the planet is
+ * comes first. What starts below the fold waits for `isWhole`.
+ */
+export const HabitabilityCard = memo(function HabitabilityCard({ details, isWhole }) {
   const { t } = useTranslation('habitability')
-  const { insights, bars, zone, isHeldBack, estimates } = useMemo(
+  const { score } = details
+  const { breakdown, bars, fallback, heldBack, estimates } = useMemo(
     () => explainScore(details, t),
     [details, t]
   )
+  const leadsWithInsights = score.total === 0
 
   return (
-    <Panel title={t('title')} testID='habitability-card'>
-      <ScoreSummary
-        total={score.total}
-        verdict={score.verdict}
-        isEstimated={estimates.length > 0}
-      />
-      {isHeldBack && <Caption>{t('total.heldBack', { needed: 100 * HABITABLE_FACTOR })}</Caption>}
-      <InsightList insights={insights} />
-      <Rule />
-      {bars.map((bar) => (
-        <FactorBar key={bar.factor} {...bar} />
-      ))}
-      {zone && (
+    <Panel testID='habitability-card'>
+      {leadsWithInsights && (
         <>
+          <InsightList details={details} />
           <Rule />
-          <ZoneChart {...zone} />
         </>
       )}
-      {score.total !== null && (
+      <ScoreSummary score={score} isEstimated={estimates.length > 0} />
+      {score.total === null && <InsightList details={details} />}
+      {breakdown && <ScoreParts {...breakdown} isModest={leadsWithInsights} />}
+      {fallback && <Caption>{fallback}</Caption>}
+      {heldBack && <Caption>{heldBack}</Caption>}
+      {isWhole && (
         <>
+          <SystemChart details={details} />
+          {score.total > 0 && (
+            <>
+              <Rule />
+              <InsightList details={details} />
+            </>
+          )}
           <Rule />
-          {estimates.length > 0 && <EstimateNote estimates={estimates} />}
-          <Caption>{t(IS_FALLBACK ? 'footnote.fallback' : 'footnote.network')}</Caption>
+          <FactorBars bars={bars} total={score.total} />
+          {score.total > 0 && (
+            <Caption className='text-xs' testID='score-footnote'>
+              {[...estimates, t('total.caution')].join(' ')}
+            </Caption>
+          )}
         </>
       )}
     </Panel>
   )
-}
+})

@@ -1,39 +1,43 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Body, Caption } from '../Typography.js'
+import { Body, Caption, Heading } from '../Typography.js'
 import { VERDICT_COLORS } from '../verdictColors.js'
 
-export function ScoreSummary({ total, verdict, isEstimated }) {
+/** The card's heading, with the total and the class. A planet that scores nothing gets one line. */
+export function ScoreSummary({ score: { total, verdict }, isEstimated }) {
   const { t } = useTranslation('habitability')
   const className = t(`classes.${verdict}`)
   const isScored = total !== null
-  const spoken = t(isScored ? 'total.spoken' : 'total.spokenUnknown', {
-    total,
-    className,
-    context: isEstimated ? 'estimated' : undefined,
-  })
+  const isLarge = total > 0
 
   return (
-    <View
-      accessible
-      role='group'
-      aria-label={spoken}
-      className='flex-row flex-wrap items-center gap-x-4 gap-y-1'
-    >
-      {isScored && (
-        <View className='flex-row items-baseline gap-1'>
-          <Body className='font-display text-5xl leading-tight' testID='habitability-total'>
-            {total}
-          </Body>
-          <Caption>{t('total.outOf')}</Caption>
-        </View>
-      )}
-      <View className='shrink'>
-        <Body className='text-lg font-semibold' style={{ color: VERDICT_COLORS[verdict] }}>
+    <View className='flex-row flex-wrap items-baseline justify-between gap-x-4'>
+      <Heading>{t('title')}</Heading>
+      {isEstimated && <Caption className='shrink text-xs'>{t('estimates.title')}</Caption>}
+      <View
+        accessible
+        role='group'
+        aria-label={t(isScored ? 'total.spoken' : 'total.spokenUnknown', { total, className })}
+        className={`shrink flex-row flex-wrap items-baseline gap-x-3 ${isLarge ? 'w-full' : ''}`}
+      >
+        {isScored && (
+          <View className='flex-row items-baseline gap-1'>
+            <Body
+              className={`font-display ${isLarge ? 'text-5xl leading-tight' : 'text-xl'}`}
+              testID='habitability-total'
+            >
+              {total}
+            </Body>
+            <Caption>{t('total.outOf')}</Caption>
+          </View>
+        )}
+        <Body
+          className={`shrink font-semibold ${isLarge ? 'text-lg' : 'text-sm'}`}
+          style={{ color: VERDICT_COLORS[verdict] }}
+        >
           {className}
         </Body>
-        {isEstimated && <Caption>{t('total.isEstimated')}</Caption>}
       </View>
     </View>
   )

@@ -5,6 +5,8 @@ import { ScrollView, View } from 'react-native'
 import { PlanetGlobe } from '../globe/PlanetGlobe.js'
 import { HabitabilityCard } from '../habitability/HabitabilityCard.js'
 import { Notice } from '../Notice.js'
+import { Comparison } from './Comparison.js'
+import { KeyFacts } from './KeyFacts.js'
 import { NotePanel } from './NotePanel.js'
 import { PropertySheet } from './PropertySheet.js'
 
@@ -13,8 +15,8 @@ export function PlanetPage({ details, bottom, onExpand }) {
   const { planet } = details
   const globeHeight = useRef(Infinity)
   const [isGlobeInView, setGlobeInView] = useState(true)
-  // The sheet starts below the fold, so the first paint does not wait for it.
-  const sheetDetails = useDeferredValue(details, null)
+  // The first paint does not wait for what starts below the fold.
+  const isWhole = useDeferredValue(true, false)
 
   const keepGlobeHeight = ({ nativeEvent: { layout } }) => {
     // In a browser, a covered page reports no height.
@@ -32,11 +34,13 @@ export function PlanetPage({ details, bottom, onExpand }) {
       <View onLayout={keepGlobeHeight}>
         <PlanetGlobe details={details} isActive={isGlobeInView} onExpand={onExpand} />
       </View>
-      <View className='gap-3 px-4 pt-3'>
+      <View className='gap-3 px-4 pt-2'>
+        <KeyFacts planet={planet} />
         {planet.extra.disputed === 1 && <Notice text={t('planet.disputed')} />}
         <NotePanel name={planet.name} />
-        <HabitabilityCard details={details} />
-        {sheetDetails && <PropertySheet details={sheetDetails} />}
+        <HabitabilityCard details={details} isWhole={isWhole} />
+        {isWhole && <Comparison details={details} />}
+        {isWhole && <PropertySheet details={details} />}
       </View>
     </ScrollView>
   )

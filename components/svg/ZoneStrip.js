@@ -1,113 +1,149 @@
 import clamp from 'lodash/clamp.js'
+import sortBy from 'lodash/sortBy.js'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg'
+import { useWindowDimensions, View } from 'react-native'
+import Svg, { Circle, G, Line, Rect, Text } from 'react-native-svg'
 
-import { colors } from '../../utils/theme.js'
+import { colors, starColors } from '../../utils/theme.js'
+import { Tappable } from '../Tappable.js'
+import { layOutStrip } from './stripLayout.js'
 
-/** The light that each gets, as a multiple of Earth's. */
-const NEIGHBOURS = { venus: 1.91, earth: 1, mars: 0.43 }
-/** On a narrow phone, Venus's name would touch Earth's. */
-const LABEL_SHIFTS = { venus: -4, earth: 2, mars: 0 }
-
-/** The strip runs from the star outwards, on a log scale of light. */
-const BRIGHTEST = 6
-const DIMMEST = 0.1
-
-const NARROWEST_WIDTH = 256
-const HEIGHT = 64
-const AXIS_Y = 32
-const BAND_HEIGHT = 16
-const MARKER_RADIUS = 6
-const EDGE = MARKER_RADIUS + 2
-/** A centred label needs this much room on each side. */
+/** The page's margins and the card's, until the strip has been measured. */
+const MARGINS = 64
+const HEIGHT = 72
+const AXIS_Y = 34
+const BAND_HEIGHT = 28
+const STAR_RADIUS = 8
+/** A centred "This planet" needs this much room on each side. */
 const LABEL_REACH = 36
 
-function Label({ x, y, anchor = 'middle', color = colors.caption, children }) {
+function Label({ color = colors.caption, children, ...place }) {
   return (
-    <Text x={x} y={y} textAnchor={anchor} fill={color} fontSize={12} fontFamily='System'>
+    <Text textAnchor='middle' fill={color} fontSize={12} fontFamily='System' {...place}>
       {children}
     </Text>
   )
 }
 
-function Band({ from, to, opacity }) {
-  const top = AXIS_Y - BAND_HEIGHT / 2
+function Band({ span, opacity }) {
+  const y = AXIS_Y - BAND_HEIGHT / 2
+  return <Rect {...span} y={y} height={BAND_HEIGHT} rx={4} fill={colors.good} opacity={opacity} />
+}
+
+function Star({ color }) {
+  const centre = { cx: 1.6 * STAR_RADIUS, cy: AXIS_Y, fill: color }
   return (
-    <Rect
-      x={from}
-      y={top}
-      width={to - from}
-      height={BAND_HEIGHT}
-      rx={3}
-      fill={colors.good}
-      opacity={opacity}
-    />
+    <G>
+      <Circle {...centre} r={1.6 * STAR_RADIUS} opacity={0.2} />
+      <Circle {...centre} r={STAR_RADIUS} />
+    </G>
   )
 }
 
-/** A dot on the strip, or an arrow at its end for a planet that lies off it. */
-function PlanetMarker({ x, overshoot }) {
-  const outline = {
-    fill: colors.white,
-    stroke: colors.sheet,
-    strokeWidth: 2,
-    testID: 'zone-marker',
-  }
-  if (overshoot === 0) return <Circle cx={x} cy={AXIS_Y} r={MARKER_RADIUS + 1} {...outline} />
-  const reach = overshoot * EDGE
-  return <Path d={`M${x + reach} ${AXIS_Y} l${-2 * reach} ${-EDGE} v${2 * EDGE} z`} {...outline} />
+function Mark({ x, size, color, isCurrent }) {
+  const centre = { cx: x, cy: AXIS_Y }
+  return (
+    <G testID={isCurrent ? 'zone-marker' : undefined}>
+      {isCurrent && (
+        <Circle
+          {...centre}
+          r={size + 3.5}
+          fill={colors.sheet}
+          stroke={colors.white}
+          strokeWidth={2}
+        />
+      )}
+      <Circle {...centre} r={size} fill={color} stroke={colors.white} strokeOpacity={0.6} />
+    </G>
+  )
 }
 
-/** A planet in its star's habitable zone, beside Venus, Earth and Mars. */
-export function ZoneStrip({ starlight, limits, label }) {
+const ANCHORS = { brighter: 'start', dimmer: 'end' }
+
+/** A star's planets and its habitable zone, beside Earth. Tapping a planet chooses it. */
+export function ZoneStrip({ zone, members, onChoose }) {
   const { t } = useTranslation('habitability')
-  const [width, setWidth] = useState(NARROWEST_WIDTH)
-  const shareOf = (light) => Math.log(BRIGHTEST / light) / Math.log(BRIGHTEST / DIMMEST)
-  const xOf = (light) => EDGE + clamp(shareOf(light), 0, 1) * (width - 2 * EDGE)
-  const span = ({ inner, outer }) => ({ from: xOf(inner), to: xOf(outer) })
-  const planetX = xOf(starlight)
-  const overshoot = starlight > BRIGHTEST ? -1 : starlight < DIMMEST ? 1 : 0
-  const footY = HEIGHT - 4
+  const screen = useWindowDimensions()
+  const [measured, setMeasured] = useState(0)
+  const width = measured || screen.width - MARGINS
+  const { optimistic, conservative, marks, names } = layOutStrip(zone.limits, members, width)
+  const current = marks.find(({ isCurrent }) => isCurrent)
+  const isLettered = members.length > 1 && current.letter !== null
 
   return (
     <View
-      accessible
-      role='img'
-      aria-label={label}
       testID='zone-strip'
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width || measured)}
     >
       <Svg width='100%' height={HEIGHT} aria-hidden>
-        <Line x1={0} y1={AXIS_Y} x2={width} y2={AXIS_Y} stroke={colors.raised} strokeWidth={2} />
-        <Band {...span(limits.optimistic)} opacity={0.3} />
-        <Band {...span(limits.conservative)} opacity={0.55} />
-        {Object.entries(NEIGHBOURS).map(([name, light]) => (
-          <G key={name}>
-            <Line
-              x1={xOf(light)}
-              y1={AXIS_Y}
-              x2={xOf(light)}
-              y2={footY - 13}
-              stroke={colors.caption}
-            />
-            <Label x={xOf(light) + LABEL_SHIFTS[name]} y={footY}>
-              {t(`zone.${name}`)}
+        <Line
+          x1={STAR_RADIUS}
+          y1={AXIS_Y}
+          x2={width}
+          y2={AXIS_Y}
+          stroke={colors.raised}
+          strokeWidth={2}
+        />
+        <Band span={optimistic} opacity={0.18} />
+        <Band span={conservative} opacity={0.25} />
+        <Star color={starColors[zone.star] ?? colors.white} />
+        {names.map(({ world, end, x }) =>
+          world ? (
+            <G key={world}>
+              <Line x1={x} y1={AXIS_Y + 9} x2={x} y2={HEIGHT - 16} stroke={colors.caption} />
+              <Label x={x} y={HEIGHT - 3}>
+                {t(`worlds.${world}`)}
+              </Label>
+            </G>
+          ) : (
+            <Label
+              key={end}
+              x={end === 'brighter' ? 0 : width}
+              y={HEIGHT - 3}
+              textAnchor={ANCHORS[end]}
+            >
+              {t(`zone.${end}`)}
             </Label>
-          </G>
+          )
+        )}
+        {sortBy(marks, 'isCurrent').map((mark) => (
+          <Mark key={mark.name} {...mark} />
         ))}
-        <Label x={0} y={footY} anchor='start'>
-          {t('zone.hotter')}
-        </Label>
-        <Label x={width} y={footY} anchor='end'>
-          {t('zone.colder')}
-        </Label>
-        <PlanetMarker x={planetX} overshoot={overshoot} />
-        <Label x={clamp(planetX, LABEL_REACH, width - LABEL_REACH)} y={14} color={colors.white}>
-          {t('zone.planet')}
-        </Label>
+        {isLettered ? (
+          marks.map(({ name, letter, labelX, isCurrent }) => (
+            <Label
+              key={name}
+              x={labelX}
+              y={13}
+              color={isCurrent ? colors.white : colors.caption}
+              fontWeight={isCurrent ? 'bold' : 'normal'}
+            >
+              {letter}
+            </Label>
+          ))
+        ) : (
+          <Label x={clamp(current.x, LABEL_REACH, width - LABEL_REACH)} y={13} color={colors.white}>
+            {t('zone.planet')}
+          </Label>
+        )}
       </Svg>
+      {/* Shortcuts for a finger. Each planet also has a full-sized control under the strip. */}
+      {marks.map(
+        ({ name, target, isCurrent }) =>
+          !isCurrent && (
+            <Tappable
+              key={name}
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
+              testID={`zone-target-${name}`}
+              onPress={() => onChoose(name)}
+              className='absolute inset-y-0 rounded-lg active:bg-white/10'
+              style={target}
+            />
+          )
+      )}
     </View>
   )
 }

@@ -1,41 +1,28 @@
-import upperFirst from 'lodash/upperFirst.js'
+import { HABITABLE_FACTOR, HABITABLE_TOTAL } from '../scorer.js'
+import { explainParts } from './parts.js'
+import { explainFactors, wordEstimates } from './readings.js'
 
-import { wordInsights } from './insights.js'
-import { READING_OF, wordEstimates } from './readings.js'
-import { FACTOR_FIELDS } from '../factors.js'
-import { HABITABLE_TOTAL } from '../scorer.js'
-import { habitableZone, placeInZone, zoneBasis } from '../../planet/zone.js'
-
-function describeBars(details, score, t) {
-  return Object.entries(FACTOR_FIELDS).map(([factor, field]) => ({
-    factor,
-    value: score[field],
-    reading:
-      score[field] === null
-        ? t(`habitability:readings.unknown.${factor}`)
-        : upperFirst(READING_OF[factor](details, t)),
-  }))
+/** Why a total that is high enough is still short of the top class, or null. */
+function wordHeldBack({ total, verdict, sizeScore }, t) {
+  if (total < HABITABLE_TOTAL || verdict === 'temperate') return null
+  const factor = t(`habitability:factors.${sizeScore < HABITABLE_FACTOR ? 'size' : 'temperature'}`)
+  return t('habitability:total.heldBack', { factor, needed: 100 * HABITABLE_FACTOR })
 }
 
-function describeZone({ inputs: { starlight, starTeffK } }) {
-  if (starlight === null) return null
-  const limits = habitableZone(starTeffK)
-  return {
-    starlight,
-    limits,
-    place: placeInZone(starlight, starTeffK),
-    basis: zoneBasis(starTeffK),
-  }
-}
-
-/** All that the habitability card says beside the total and the class. `t` is i18next's. */
+/**
+ * What the card says of a planet's total. `breakdown` is null without a total, and under the
+ * fallback, which `fallback` then explains. `t` is i18next's.
+ */
 export function explainScore(details, t) {
   const { score } = details
+  const isScored = score.total !== null
+  const breakdown = explainParts(details, t)
   return {
-    insights: wordInsights(details, t),
-    bars: describeBars(details, score, t),
-    zone: describeZone(details),
-    isHeldBack: score.total >= HABITABLE_TOTAL && score.verdict !== 'temperate',
-    estimates: score.total === null ? [] : wordEstimates(details, t),
+    breakdown,
+    bars: explainFactors(details, breakdown?.cost, t),
+    fallback: isScored && score.parts === null ? t('habitability:total.fallback') : null,
+    heldBack: wordHeldBack(score, t),
+    // No estimate could lift a planet that scores nothing.
+    estimates: score.total > 0 ? wordEstimates(details, t) : [],
   }
 }

@@ -1,59 +1,87 @@
-import { markFromMassAndRadius } from '../../planet/marks.js'
-import {
-  withMarkInWords,
-  wordAge,
-  wordAmount,
-  wordKelvin,
-  wordTemperature,
-} from '../../planet/wording.js'
-import { formatSignificant } from '../../utils/format.js'
-import { ECCENTRIC_ABOVE, escapeSpeed, RADIUS_RANGE } from '../factors.js'
+import lowerFirst from 'lodash/lowerFirst.js'
+import upperFirst from 'lodash/upperFirst.js'
 
-function temperatureReading({ inputs, figures }, t) {
-  if (inputs.insolation === null) {
-    const temperature = wordTemperature(inputs.eqTempK, t)
-    return t('habitability:readings.temperature', { temperature })
+import { isLimit } from '../../planet/marks.js'
+import { hasDeadStar, hasGround } from '../../planet/portrait.js'
+import { FACTOR_FIELDS, RADIUS_RANGE } from '../factors.js'
+import { airDrawback, sideOfZone, starDrawback } from './standing.js'
+
+// Each gives a remark only where the bar alone would mislead, or else null.
+
+function temperatureReading({ inputs, portrait, score: { temperatureScore, total } }, t) {
+  const side = sideOfZone(portrait)
+  const say = (key) => t(`habitability:readings.temperature.${key}`)
+  if (side === 'doubtful' || side === 'glowing') return say(side)
+  if (temperatureScore === null) return null
+  if (total === null && !inputs.hasWarmth) return say('workedOut')
+  if (portrait.isInZone) return temperatureScore < 1 ? say('inZone') : null
+  return temperatureScore > 0 ? say(side) : null
+}
+
+function sizeReading({ inputs, portrait, score: { sizeScore } }, t) {
+  const say = (key) => t(`habitability:readings.size.${key}`)
+  if (sizeScore === null) return null
+  if (portrait.makeUp === 'doubtful') return say('doubtful')
+  if (!inputs.hasSize) return say('limit')
+  return sizeScore > 0 && portrait.makeUp === 'light' ? say('light') : null
+}
+
+function atmosphereReading(details, t) {
+  const drawback = airDrawback(details)
+  if (drawback === 'airUnknown') return null
+  if (drawback) return upperFirst(t(`habitability:reasons.setting.${drawback}`))
+  return t(`habitability:readings.atmosphere.${hasGround(details.portrait) ? 'full' : 'gassy'}`)
+}
+
+function starReading(details, t) {
+  const { portrait } = details
+  const drawback = starDrawback(details)
+  if (drawback === 'starUnknown') return null
+  if (hasDeadStar(portrait) || portrait.star === 'giant' || portrait.star === 'subgiant') {
+    return t('habitability:readings.star.odd', { star: t(`portrait:stars.${portrait.star}`) })
   }
-  return t('habitability:readings.light', { amount: wordAmount(figures.starlight, t) })
+  return drawback && upperFirst(t(`habitability:reasons.setting.${drawback}`))
 }
 
-const sizeReading = ({ figures: { radius, mass } }, t) =>
-  t(`habitability:readings.${radius ? 'width' : 'mass'}`, { amount: wordAmount(radius ?? mass, t) })
-
-function atmosphereReading({ inputs, figures: { radius, mass } }, t) {
-  if (inputs.radius > RADIUS_RANGE.ceiling) return t('habitability:readings.deepGas')
-  const isMeasured = radius && mass && markFromMassAndRadius(mass.mark, radius.mark) === null
-  const amount = wordAmount({ value: escapeSpeed(inputs), mark: isMeasured ? null : 'estimate' }, t)
-  if ((inputs.eccentricity ?? 0) <= ECCENTRIC_ABOVE) {
-    return t('habitability:readings.escape', { amount })
-  }
-  const eccentricity = formatSignificant(inputs.eccentricity, 2)
-  return t('habitability:readings.escapeAndOrbit', { amount, eccentricity })
-}
-
-function starReading({ inputs, figures: { starAge } }, t) {
-  const temperature = wordKelvin(inputs.starTeffK, t)
-  if (starAge === null) return t('habitability:readings.star', { temperature })
-  const age = withMarkInWords(wordAge(starAge.value, t), starAge.mark, t)
-  return t('habitability:readings.starAndAge', { temperature, age })
-}
-
-/** For each factor, a function that words the value behind its bar. The factor must be known. */
-export const READING_OF = {
+const READING_OF = {
   temperature: temperatureReading,
   size: sizeReading,
   atmosphere: atmosphereReading,
   star: starReading,
 }
 
-/** A line for each estimate that a score rests on. */
+/**
+ * The four bars. `percent` is null for a factor that cannot be computed. A reading is left out where
+ * the sentence `alreadySaid` holds it.
+ */
+export function explainFactors(details, alreadySaid, t) {
+  return Object.entries(FACTOR_FIELDS).map(([factor, field]) => {
+    const value = details.score[field]
+    const reading = READING_OF[factor](details, t)
+    return {
+      factor,
+      label: t(`habitability:factors.${factor}`),
+      // Rounded down, so that a factor just short of the habitable rule never reads as meeting it.
+      percent: value === null ? null : Math.floor(Math.round(1000 * value) / 10),
+      reading: reading && !alreadySaid?.includes(lowerFirst(reading)) ? reading : null,
+      meaning: t(`terms:factors.${factor}`),
+    }
+  })
+}
+
+/** A sentence for each estimate that a score rests on. */
 export function wordEstimates({ inputs, figures: { starlight, radius, mass } }, t) {
   // Above this radius the atmosphere factor is zero whatever the mass.
-  const doesMassCount = inputs.radius <= RADIUS_RANGE.ceiling
+  const doesMassCount = inputs.radius !== null && inputs.radius <= RADIUS_RANGE.ceiling
+  const estimateOf = (name, figure) => {
+    if (figure?.mark === null) return null
+    if (figure?.mark === 'minimum') return 'minimumMass'
+    return isLimit(figure?.mark) ? `${name}Limit` : name
+  }
   return [
     starlight?.mark && (inputs.isStarlightFromTemperature ? 'lightByTemperature' : 'lightByOrbit'),
-    radius?.mark && (radius.mark === 'estimate' ? 'radius' : 'radiusLimit'),
-    doesMassCount && mass?.mark && (mass.mark === 'minimum' ? 'minimumMass' : 'mass'),
+    inputs.radius !== null && estimateOf('radius', radius),
+    doesMassCount && estimateOf('mass', mass),
   ]
     .filter(Boolean)
     .map((estimate) => t(`habitability:estimates.${estimate}`))

@@ -45,6 +45,8 @@ export default {
     density: '{{figure}} g/cm³',
     kelvin: '{{figure}}\u00a0K',
     celsius: '{{figure}}\u00a0°C',
+    km: '{{figure}} km',
+    acceleration: '{{figure}} m/s²',
     au: '{{figure}} AU',
     degrees: '{{figure}}°',
     percent: '{{figure}}%',

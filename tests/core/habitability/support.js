@@ -1,7 +1,6 @@
 import * as fc from 'fast-check'
 
 import { planetFromRow } from '../../../planet/record.js'
-import { explainScore } from '../../../habitability/explain/card.js'
 import { resolveInputs } from '../../../planet/inputs.js'
 import { describeResult } from '../../../habitability/result.js'
 import { assessPlanet } from '../../../catalogue/assessment.js'
@@ -25,7 +24,6 @@ export const inputsOf = (row) => resolveInputs(planetFromRow(row))
 export const assess = (row) => assessPlanet(planetFromRow({ pl_name: 'Test b', ...row }))
 export const scoreOf = (row) => assess(row).score
 export const resultOf = (row) => describeResult(detailsOf(row), i18n.t)
-export const explanationOf = (row) => explainScore(detailsOf(row), i18n.t)
 
 /** Evenly spread on a log scale. fast-check's own doubles crowd at the ends of a range. */
 export const logBetween = (low, high) =>

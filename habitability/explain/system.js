@@ -1,0 +1,66 @@
+import { figuresOf } from '../../planet/figures.js'
+import { habitableZone, zoneBasis } from '../../planet/zone.js'
+import { sideOfZone } from './standing.js'
+
+/** "TRAPPIST-1 e" is e, and a candidate's "TOI-4336.01" is .01. */
+const letterOf = (name) => /(?: ([a-z])|(\.\d\d))$/.exec(name)?.slice(1).join('') ?? null
+
+function describeMember({ planet, inputs, portrait, visual }, current, t) {
+  const { starlight } = figuresOf(planet, inputs, portrait)
+  return {
+    name: planet.name,
+    letter: letterOf(planet.name),
+    kind: t(`portrait:kinds.${portrait.kind}`),
+    color: visual.baseColor,
+    radius: portrait.body === 'unknown' ? null : inputs.radius,
+    starlight: starlight?.value ?? null,
+    isCurrent: planet.name === current.name,
+  }
+}
+
+const REDDER_STARS = ['redDwarf', 'orangeDwarf']
+
+function zoneRemark({ inputs, portrait, score }) {
+  const basis = zoneBasis(inputs.starTeffK)
+  if (basis !== 'fitted') return basis
+  return score.total > 0 && REDDER_STARS.includes(portrait.star) ? 'redder' : null
+}
+
+function describeZone(details, t) {
+  const { inputs, portrait, figures } = details
+  if (figures.starlight === null) return null
+  const place = t(`habitability:zone.places.${sideOfZone(portrait)}`, {
+    context: figures.starlight.mark,
+  })
+  const remark = zoneRemark(details)
+  return {
+    limits: habitableZone(inputs.starTeffK),
+    star: portrait.star,
+    place,
+    remark: remark && t(`habitability:zone.remarks.${remark}`),
+    meaning: t('terms:zone'),
+  }
+}
+
+/**
+ * A planet among its star's others. `zone` is null where the strip cannot be drawn, and a member
+ * with no `starlight` has no place on it.
+ */
+export function explainSystem(details, t) {
+  const { planet, system } = details
+  const members = system.planets.map((member) => describeMember(member, planet, t))
+  const zone = describeZone(details, t)
+  const unplaced = zone ? members.filter(({ starlight }) => starlight === null) : []
+  return {
+    zone,
+    members,
+    title: t('habitability:system.title', { count: members.length, star: planet.hostName }),
+    unplaced:
+      unplaced.length === 0
+        ? null
+        : t('habitability:system.unplaced', {
+            count: unplaced.length,
+            names: unplaced.map(({ name, letter }) => letter ?? name).join(', '),
+          }),
+  }
+}
