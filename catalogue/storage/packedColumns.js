@@ -30,7 +30,7 @@ export function unpackColumn(column, length, restore) {
   }
   if ('all' in column) return Array(length).fill(restore([column.all])[0])
   const values = restore(column.values)
-  const cells = column.codes.map(values.at, values)
+  const cells = column.codes.map((code) => values[code | 0])
   if (cells.includes(undefined)) throw new Error('Unknown code')
   return cells
 }
