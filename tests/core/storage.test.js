@@ -3,6 +3,8 @@ import { openCatalogue } from '../../catalogue/open.js'
 import { readSaved, writeSaved } from '../../saved/records.js'
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
 import { syntheticRows } from '../../scripts/standIn/syntheticRows.js'
+import format1 from '../fixtures/storage-format-1.json'
+import { tableOfRows } from '../support/catalogue.js'
 import { snapshotRows, SNAPSHOTS, withSnapshots } from '../support/snapshots.js'
 import { createStorage } from '../support/storageDouble.js'
 
@@ -112,6 +114,21 @@ test('the longest possible values still make pages that Android can read', async
   )
   const { store, catalogue } = await installed(rows)
   expect((await openCatalogue(store)).table).toEqual(catalogue.table)
+})
+
+test('format 1 is rescored and stored anew, or left whole, wherever that is cut off', async () => {
+  const expected = tableOfRows(format1.rows)
+  for (let keys = 0; ; keys++) {
+    const store = createStorage(format1.entries).killAfter(keys)
+    expect((await openCatalogue(store)).table).toEqual(expected)
+
+    const nextLaunch = createStorage(store.entries())
+    expect((await openCatalogue(nextLaunch)).table).toEqual(expected)
+    expect(JSON.parse(await nextLaunch.getItem('exoplanets:meta')).format).toBe(2)
+    expect(generationsIn(nextLaunch).size).toBe(1)
+    expect(await readSaved(nextLaunch)).toHaveLength(3)
+    if (store.writesLeft >= 0) break
+  }
 })
 
 withSnapshots(test)('the real replies replace one another, and fit', async () => {
