@@ -3,8 +3,12 @@
 import { worldOf } from '../globe/worldChoice.js'
 import { ORDER_COLUMNS } from './search/sorts.js'
 
-/** Raise this when the values in a column change. A new or renamed column needs no raise. */
-export const CACHE_REVISION = 2
+/**
+ * Changes whenever the values in these columns do, so that stored ones are worked out again. The
+ * second half is a fingerprint of them on a sample, which tests/core/cacheRevision.test.js gives.
+ * Raise the first for a change that the sample does not show.
+ */
+export const CACHE_REVISION = '2-a929bc01'
 
 /** One value for each planet, from its Assessment. A list row has them all under these names. */
 export const ROW_COLUMNS = {
