@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { showToast } from '../../state/toast.js'
 import { sendPhoneEvent, setAppState } from '../support/phoneEvents.js'
@@ -94,6 +94,24 @@ describe('a swiped planet', () => {
     await finishWrites()
     expect(await storedNote('K2-18 b')).toBeUndefined()
   })
+})
+
+test('a double tap on a bin removes one planet, and a screen reader is never held up', async () => {
+  await launchInSaved({ '55 Cnc e': null, 'TOI-700 d': null, 'K2-18 b': null })
+  for (const [name, timeStamp] of [
+    ['K2-18 b', 1000],
+    ['TOI-700 d', 1150],
+  ]) {
+    const nativeEvent = { pageX: 350, pageY: 140, timeStamp }
+    fireEvent.press(screen.getByLabelText(`Remove ${name}`), { nativeEvent })
+  }
+  await settle()
+  expect(savedNames()).toEqual(['TOI-700 d', '55 Cnc e'])
+
+  // Android sends a screen reader's activation as a click, which has a time and no place.
+  fireEvent.press(screen.getByLabelText('Remove TOI-700 d'), { nativeEvent: { timeStamp: 1200 } })
+  await settle()
+  expect(savedNames()).toEqual(['55 Cnc e'])
 })
 
 describe('unstarring a planet with a note', () => {
