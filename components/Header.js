@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { colors } from '../utils/theme.js'
@@ -8,7 +8,18 @@ import { Wordmark } from './Wordmark.js'
 
 const GRADIENT = [colors.dusk, `${colors.dusk}33`]
 
-const sizeBetweenButtons = (title) => (title.length > 16 ? 'text-lg leading-tight' : 'text-2xl')
+const BUTTONS_WIDTH = 160
+const LETTER_WIDTH = 14
+
+/** Smaller if it would not fit on a line. If it still wraps, a planet's letter is not left alone. */
+function TitleBetweenButtons({ title }) {
+  const fits = title.length * LETTER_WIDTH <= useWindowDimensions().width - BUTTONS_WIDTH
+  return (
+    <Title className={fits ? 'text-2xl' : 'text-lg leading-tight'}>
+      {title.replace(/ (?=.$)/, '\u00a0')}
+    </Title>
+  )
+}
 
 /** A gradient header. `leading` and `trailing` flank the title or wordmark; children go below. */
 export function Header({ title, leading, trailing, children }) {
@@ -18,11 +29,8 @@ export function Header({ title, leading, trailing, children }) {
       <View className={`min-h-14 flex-row items-center gap-1 py-1 ${leading ? 'px-2' : 'px-4'}`}>
         {leading}
         <View className='flex-1'>
-          {title ? (
-            <Title className={leading ? sizeBetweenButtons(title) : ''}>{title}</Title>
-          ) : (
-            <Wordmark size={30} />
-          )}
+          {!title && <Wordmark size={30} />}
+          {title && (leading ? <TitleBetweenButtons title={title} /> : <Title>{title}</Title>)}
         </View>
         {trailing}
       </View>

@@ -1,5 +1,5 @@
-import { useFocusEffect, useScrollToTop } from '@react-navigation/native'
-import { useCallback, useRef } from 'react'
+import { useScrollToTop } from '@react-navigation/native'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -24,25 +24,11 @@ function NothingToList() {
   return <Message icon='star-outline' text={t('saved.empty')} />
 }
 
-/** A ref for the list, which returns to its top on a tap of its tab, and for a new first row. */
-function useListTop(firstName) {
-  const list = useRef(null)
-  const seenName = useRef(firstName)
-  useScrollToTop(list)
-  useFocusEffect(
-    useCallback(() => {
-      if (firstName !== seenName.current)
-        list.current?.scrollToOffset({ offset: 0, animated: false })
-      seenName.current = firstName
-    }, [firstName])
-  )
-  return list
-}
-
 export function SavedScreen() {
   const { t } = useTranslation()
   const records = useSavedPlanets()
-  const list = useListTop(records[0]?.planetName)
+  const list = useRef(null)
+  useScrollToTop(list)
   const openPlanet = useOpenPlanet()
   return (
     <Screen>
@@ -50,6 +36,7 @@ export function SavedScreen() {
       <List
         ref={list}
         testID='saved-list'
+        subject={records[0]?.planetName}
         data={records}
         keyExtractor={(record) => record.planetName}
         renderItem={({ item }) => <SavedRow record={item} onOpen={openPlanet} />}

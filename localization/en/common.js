@@ -110,16 +110,16 @@ export default {
     refreshFailed: 'The last refresh failed. {{cause}}',
     method: 'How the score works',
     methodText: [
-      'Each planet is rated on four things: whether it gets the right amount of starlight, whether it is small enough to have a surface, whether it could hold an atmosphere, and how steady its star is.',
+      'A small model on this device gives each planet a score from 0 to 100, where Earth is 100. It is three parts multiplied: whether the planet lies in its star’s habitable zone, whether it is small enough to have a surface, and its setting, which is its star and its hold on air.',
       'The habitable zone is the band around a star where a rocky planet with an atmosphere could keep liquid water on its surface. Closer in, the water would boil away, and farther out it would freeze.',
-      'A small model on this device turns those ratings and the planet’s measurements into a score from 0 to 100. It learned from simulated planets, judged by published limits of that zone. The score is not the chance of life.',
+      'The model learned from simulated planets, judged by published limits of that zone. Each planet also has four simple checks, of its temperature, size, gravity and star. The score is not the chance of life.',
     ],
     classes: 'The four classes',
     classText: {
       temperate:
-        'A score of {{habitableTotal}} or more, with temperature and size each rated {{habitablePercent}}% or more. These are the “potentially habitable” planets.',
+        'A score of {{habitableTotal}} or more, and at least {{habitablePercent}}% in the checks of temperature and size. These are the “potentially habitable” planets.',
       marginal:
-        'Short of that, but with a score of {{marginalTotal}} or more, and with temperature and size both rated above zero.',
+        'Short of that, but with a score of {{marginalTotal}} or more, and neither of those checks at zero.',
       unlikely: 'Every other planet that has a score.',
       unknown:
         'No score. It takes at least {{fewestInputs}} of these: the planet’s size or mass, its starlight or temperature, and its star’s temperature.',

@@ -21,7 +21,7 @@ test('the last refresh’s failure shows until one succeeds', async () => {
 test('it explains the classes, the zone, backups and the names’ source', () => {
   for (const text of [
     'Likely temperate',
-    /^A score of 60 or more, with temperature and size each rated 50% or more/,
+    /^A score of 60 or more, and at least 50% in the checks of temperature and size/,
     'Marginal',
     /a score of 30 or more/,
     'Unlikely',
