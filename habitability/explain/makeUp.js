@@ -6,43 +6,35 @@ import { formatListed } from '../../utils/format.js'
 /** In Jupiters. Above this a body can burn heavy hydrogen, as no planet of the Sun's does. */
 const BURNS_DEUTERIUM = 13
 
-function wordBeside(measure, figure, isGiant, t) {
-  const value = isGiant ? figure.value / JUPITER[measure] : figure.value
-  const amount = wordAmount({ ...figure, value }, t)
-  return t(`insights:sizes.${measure}`, { amount, context: isGiant ? 'jupiter' : undefined })
+const wordWidth = (radius, t) => t('insights:sizes.radius', { amount: wordAmount(radius, t) })
+
+function wordMass(mass, t) {
+  const isGiant = mass.value >= GIANT_MASS
+  const amount = wordAmount({ ...mass, value: mass.value / (isGiant ? JUPITER.mass : 1) }, t)
+  return t('insights:sizes.mass', { amount, context: isGiant ? 'jupiter' : undefined })
 }
 
-/** The measured one of its radius and mass. A giant's radius says little, so its mass leads. */
-function wordSize({ radius, mass }, body, t) {
-  const isMassFirm = mass !== null && mass.mark !== 'estimate' && mass.mark !== 'atMost'
-  const isByMass = radius === null || (isMassFirm && (radius.mark !== null || body === 'giant'))
-  return isByMass
-    ? wordBeside('mass', mass, mass.value >= GIANT_MASS, t)
-    : wordBeside('radius', radius, body === 'giant', t)
-}
+const isWeighed = (mass) => mass !== null && mass.mark !== 'estimate' && mass.mark !== 'atMost'
 
 function templateOf({ body, makeUp, climate, isInZone }, mass) {
   if (makeUp) return makeUp
   if (body === 'rockyOrWatery') return `${body}.${isInZone ? 'inZone' : climate}`
-  const isHeavy = mass?.value > BURNS_DEUTERIUM * JUPITER.mass && mass.mark !== 'atMost'
-  return body === 'giant' && isHeavy && mass.mark !== 'estimate' ? 'nearlyStar' : body
+  const isNearlyStar = isWeighed(mass) && mass.value > BURNS_DEUTERIUM * JUPITER.mass
+  return body === 'giant' && isNearlyStar ? 'nearlyStar' : body
 }
 
 /** What a planet is made of, by its size and density. Null where it has neither radius nor mass. */
-export function wordMakeUp({ portrait, figures }, t) {
-  const { radius, mass, density } = figures
+export function wordMakeUp({ portrait, figures: { radius, mass, density } }, t) {
   if (radius === null && mass === null) return null
-  if (portrait.makeUp === 'doubtful') {
-    return t('insights:makeUp.doubtful', {
-      radius: wordBeside('radius', radius ?? mass, false, t),
-      mass: mass && wordBeside('mass', mass, false, t),
-      context: radius === null || mass === null ? 'alone' : undefined,
-    })
-  }
+  const sizes = { width: radius && wordWidth(radius, t), mass: mass && wordMass(mass, t) }
   return t(`insights:makeUp.${templateOf(portrait, mass)}`, {
-    size: wordSize(figures, portrait.body, t),
+    ...sizes,
+    size: sizes.mass ?? sizes.width,
+    // The caption has just given the width, so only a mass is news.
+    given: t(`insights:given.${isWeighed(mass) ? 'mass' : 'width'}`, sizes),
     density:
       density &&
       withMarkInWords(withUnit('density', formatListed(density.value), t), density.mark, t),
+    context: radius && mass ? 'pair' : undefined,
   })
 }

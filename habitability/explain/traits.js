@@ -38,7 +38,8 @@ function placeInSystem({ planet, system: { planets, isOrdered } }) {
   if (count < 2 || !isOrdered || (planet.numPlanets ?? count) !== count) return null
   const inside = planets.findIndex((other) => other.planet === planet)
   const outside = count - 1 - inside
-  const context = inside === 0 ? 'innermost' : outside === 0 ? 'outermost' : undefined
+  const end = inside === 0 ? 'inner' : outside === 0 ? 'outer' : undefined
+  const context = end && count > 2 ? `${end}most` : end
   return { count, inside, outside, context }
 }
 
@@ -90,8 +91,8 @@ export const COMMON_TRAITS = {
   shortYear({ figures }, t) {
     const days = measured(figures.period)
     if (days === null || days > DAYS_PER_YEAR / 10) return null
-    const period = wordPeriod(days, t, formatForSentence)
-    return { period, laps: formatRoughly(DAYS_PER_YEAR / days) }
+    const period = wordPeriod(days, t, formatSignificant)
+    return { period, laps: formatForSentence(DAYS_PER_YEAR / days) }
   },
   year({ figures }, t) {
     const days = measured(figures.period)

@@ -1,6 +1,6 @@
 const LIT = '{{itsStar}} gives it {{light}} the light Earth gets'
 const HEATED = '{{itsStar}} heats it to {{celsius}}'
-const BARE_OR_STEAMY = 'With {{size}}, it could be bare rock or be wrapped in thick steam.'
+const BARE_OR_STEAMY = '{{given}}, it could be bare rock or be wrapped in thick steam.'
 
 /** `fact` is the whole sentence, around the planet's `figure` and its `place` in the ranking. */
 const ranking = (fact, superlative, one, other) => ({
@@ -77,7 +77,7 @@ export default {
       molten: `${HEATED}, enough to melt rock on its day side.`,
       scorched: `${HEATED}, enough to boil away any water.`,
       tooWarm: `${LIT}, so any water has probably boiled away, as on Venus.`,
-      warmEdge: `${LIT}, so water could be liquid, but a runaway greenhouse like Venus’s is a risk.`,
+      warmEdge: `${LIT}, so water could be liquid, but it could also overheat as Venus did.`,
       temperate: `${LIT}, which could keep water liquid under the right atmosphere.`,
       coldEdge: `${LIT}, so only a thick greenhouse atmosphere could keep water liquid.`,
       frozen: `${LIT}, so any water on it is probably ice.`,
@@ -99,26 +99,25 @@ export default {
   },
   sizes: {
     radius: '{{amount}} Earth’s width',
-    radius_jupiter: '{{amount}} Jupiter’s width',
     mass: '{{amount}} Earth’s mass',
     mass_jupiter: '{{amount}} Jupiter’s mass',
   },
+  given: { mass: 'With {{mass}}', width: 'Going by its width' },
   makeUp: {
-    rocky: 'With {{size}}, it is probably rock around an iron core, as Earth is.',
+    rocky: '{{given}}, it is probably rock around an iron core, as Earth is.',
     rockyOrWatery: {
       molten: BARE_OR_STEAMY,
       scorched: BARE_OR_STEAMY,
       tooWarm: BARE_OR_STEAMY,
-      inZone: 'With {{size}}, it could be a large ball of rock or a world of deep ocean.',
-      frozen: 'With {{size}}, it could be a large ball of rock, or of rock and ice.',
-      unknown: 'With {{size}}, it could be a large ball of rock or hold much lighter matter too.',
+      inZone: '{{given}}, it could be a large ball of rock or a world of deep ocean.',
+      frozen: '{{given}}, it could be a large ball of rock, or of rock and ice.',
+      unknown: '{{given}}, it could be a large ball of rock or hold much lighter matter too.',
     },
     subNeptune:
-      'With {{size}}, it is of a kind that the solar system lacks, probably wrapped in a deep, hazy atmosphere.',
-    neptuneLike:
-      'With {{size}}, it is probably a deep atmosphere over a heavy core, as Neptune is.',
-    giant: 'With {{size}}, it is probably made mostly of hydrogen and helium.',
-    nearlyStar: 'With {{size}}, it is near the border between giant planets and failed stars.',
+      '{{given}}, it is of a kind that the solar system lacks, probably wrapped in a deep, hazy atmosphere.',
+    neptuneLike: '{{given}}, it is probably a deep atmosphere over a heavy core, as Neptune is.',
+    giant: '{{given}}, it is probably made mostly of hydrogen and helium.',
+    nearlyStar: '{{given}}, it is near the most that a body can weigh and still count as a planet.',
     unknown: 'All that is known of its size is a limit: {{size}}.',
     rock: 'Its density, {{density}}, fits a planet of rock and iron like Earth.',
     iron: 'Its density, {{density}}, is high enough to suggest a very large iron core.',
@@ -126,8 +125,8 @@ export default {
     dense:
       'Its density, {{density}}, is above Earth’s, so it must be mostly heavy matter, with little gas.',
     puffy: 'Its density, {{density}}, is far below water’s: it is a puffed-up planet.',
-    doubtful: 'It is listed at {{radius}} and {{mass}}, a doubtful pair for any planet.',
-    doubtful_alone: 'Its listed size is doubtful, being far beyond that of any other planet.',
+    doubtful_pair: 'It is listed at {{width}} and {{mass}}, a doubtful pair for any planet.',
+    doubtful: 'Its listed size is doubtful, being far beyond that of any other planet.',
   },
   stars: {
     pulsar:
@@ -164,7 +163,7 @@ export default {
     behind_one: 'only one planet in the catalogue {{comparative}}',
     behind_other: 'only {{count}} planets in the catalogue {{comparative}}',
     earliest: ranking(
-      'Found in {{figure}}, it was among the first: {{place}}.',
+      'It was among the first found: {{place}}.',
       'earliest find',
       'dates from an earlier year',
       'date from an earlier year'
@@ -176,7 +175,7 @@ export default {
       'is farther away',
       'are farther away'
     ),
-    hottest: ranking('At {{figure}}, {{place}}.', 'hottest planet', 'is hotter', 'are hotter'),
+    hottest: ranking('By temperature, {{place}}.', 'hottest planet', 'is hotter', 'are hotter'),
     smallest: ranking('By width, {{place}}.', 'smallest planet', 'is smaller', 'are smaller'),
     largest: ranking('By width, {{place}}.', 'largest planet', 'is larger', 'are larger'),
     lightest: ranking('By mass, {{place}}.', 'lightest planet', 'is lighter', 'are lighter'),
@@ -214,6 +213,8 @@ export default {
       'It is one of its star’s {{count}} known planets, with {{inside}} closer in and {{outside}} farther out.',
     place_innermost: 'Of its star’s {{count}} known planets, it orbits closest in.',
     place_outermost: 'Of its star’s {{count}} known planets, it orbits farthest out.',
+    place_inner: 'It is the inner of its star’s two known planets.',
+    place_outer: 'It is the outer of its star’s two known planets.',
     tidallyLocked:
       'It orbits so close in that it is probably tidally locked, with one side in endless day.',
     transit: 'It was found by the slight dimming of its star each time it passes in front.',

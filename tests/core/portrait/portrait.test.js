@@ -103,7 +103,7 @@ withSnapshots(test)('well-known planets of the snapshot get their own story', ()
     'HD 17156 b': /^Planet with doubtful figures\n/,
     'WASP-47 c': /^Temperate gas giant\n/,
     'KELT-9 b': /it is the hottest planet in the catalogue\.$/,
-    '51 Peg b': /Found in 1995, it was among the first/,
+    '51 Peg b': /among the first found: only 3 planets/,
   })) {
     expect(pages.find(({ row }) => row.pl_name === name).text).toMatch(words)
   }

@@ -35,10 +35,9 @@ function isPlaceTrue({ planet, insights }, pages) {
   const system = pages.map((page) => page.planet).filter((one) => one.hostName === planet.hostName)
   const field = system.every((one) => one.orbitalPeriodDays) ? 'orbitalPeriodDays' : null
   const sentence = insights.at(-1)
-  const count = Number(/(\d+) known planets/.exec(sentence)[1])
-  const told = /closest in/.test(sentence)
-    ? 0
-    : (/(\d+) closer in/.exec(sentence)?.[1] ?? count - 1)
+  const count = Number(/(\d+) known planets/.exec(sentence)?.[1] ?? 2)
+  const isInnermost = /closest in|the inner/.test(sentence)
+  const told = isInnermost ? 0 : (/(\d+) closer in/.exec(sentence)?.[1] ?? count - 1)
   const inside = system.filter((one) => field && one[field] < planet[field]).length
   return count === system.length && (!field || inside === Number(told))
 }

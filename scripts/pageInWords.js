@@ -1,0 +1,54 @@
+import { iauNameOf } from '../catalogue/search/iauNames.js'
+import { wordCaption, wordDescription } from '../globe/wording.js'
+import { explainScore } from '../habitability/explain/card.js'
+import { compareWithHome } from '../habitability/explain/comparison.js'
+import { wordFacts } from '../habitability/explain/facts.js'
+import { explainSystem } from '../habitability/explain/system.js'
+import { describeResult } from '../habitability/result.js'
+import { i18n } from '../localization/i18n.js'
+import { propertySheet } from '../planet/sheet.js'
+
+const { t } = i18n
+
+const withNote = (text, note) => (note ? `${text} (${note})` : text)
+const byLabel = (items, word) => Object.fromEntries(items.map((item) => [item.label, word(item)]))
+const percentOf = (percent) => (percent === null ? null : `${percent}%`)
+
+/** A planet's page as plain data, from the same functions as its views. */
+export function pageInWords(details) {
+  const { planet, visual } = details
+  const { planetName, total, classLabel, insights } = describeResult(details, t)
+  const caption = wordCaption(details, t)
+  const { breakdown, bars, fallback, heldBack, estimates } = explainScore(details, t)
+  const { zone, members } = explainSystem(details, t)
+  const { title, rows } = compareWithHome(details, t)
+  const facts = Object.values(wordFacts(planet, iauNameOf(planet), t))
+  return {
+    planetName,
+    type: visual.type,
+    caption: caption.name,
+    picture: wordDescription(details, t),
+    facts: [...caption.notes, ...facts].filter(Boolean),
+    total,
+    classLabel,
+    insights,
+    parts: breakdown && byLabel(breakdown.parts, ({ percent }) => percentOf(percent)),
+    costsMost: breakdown?.cost ?? null,
+    factors: byLabel(bars, ({ percent, reading }) => withNote(percentOf(percent) ?? '—', reading)),
+    remarks: [fallback, heldBack, zone?.remark, ...estimates].filter(Boolean),
+    zone: zone?.place ?? null,
+    siblings: members.filter(({ isCurrent }) => !isCurrent).map(({ name }) => name),
+    comparison: {
+      title,
+      ...byLabel(rows, ({ own, other }) =>
+        [own, other].map(({ lines, note }) => withNote(lines.join(', ') || null, note))
+      ),
+    },
+    properties: Object.fromEntries(
+      propertySheet(details, t).map((group) => [
+        group.title,
+        byLabel(group.properties, ({ text, note }) => withNote(text, note)),
+      ])
+    ),
+  }
+}
