@@ -30,6 +30,10 @@ function record({ fits, foundBy }, rows, fit, name) {
   }
 }
 
+const NO_NAMES = { names: [], keys: { each: [] } }
+
+const variedStartingLike = (index, key) => index.variedByInitial.get(key[0]) ?? NO_NAMES
+
 function namesWithKey({ names, keys: { each } }, key) {
   const found = []
   for (let i = each.indexOf(key); i !== -1; i = each.indexOf(key, i + 1)) found.push(names[i])
@@ -70,8 +74,9 @@ function recordWholeNames(matches, index, text, key) {
     const ending = key.slice(system.length)
     if (system === '' || /\d/.test(ending)) return
     const names = [
-      ...namesWithKey(index.plain, system),
-      ...namesWithKey(index.varied, system),
+      // Every plain name ends in its number.
+      ...(/\d$/.test(system) ? namesWithKey(index.plain, system) : []),
+      ...namesWithKey(variedStartingLike(index, system), system),
       ...namesCutShortTo(system, index.byCoordinates),
     ]
     for (const name of names) recordEnding(matches, index, name, ending)
@@ -79,20 +84,11 @@ function recordWholeNames(matches, index, text, key) {
   }
 }
 
-/** Calls back with each varied name whose key holds the needle, and with where it does. */
-function forNamesHolding({ varied: { names, keys } }, needle, visit) {
-  if (!within(keys, needle)) return
-  const { each } = keys
-  for (let i = 0; i < each.length; i++) {
-    const place = each[i].indexOf(needle)
-    if (place !== -1) visit(names[i], place)
-  }
-}
-
 function recordStarts(matches, index, key) {
   if (/^[a-z\d]$/.test(key)) return
-  forNamesHolding(index, key, (name, place) => {
-    if (place === 0) record(matches, name.rowsByStart, FIT.part, name)
+  const { names, keys } = variedStartingLike(index, key)
+  keys.each.forEach((other, i) => {
+    if (other.startsWith(key)) record(matches, names[i].rowsByStart, FIT.part, names[i])
   })
 }
 
@@ -103,9 +99,11 @@ function recordParts(matches, index, text) {
   if (letter && /\d$/.test(star)) return
   const needle = keyOf(star)
   if (letter) matches.contained = within(index.keys, needle, letter)
-  forNamesHolding(index, needle, (name) => {
+  const { names, keys } = index.varied
+  if (!within(keys, needle)) return
+  for (const name of names.filter((_, i) => keys.each[i].includes(needle))) {
     record(matches, letter ? rowsWithLetter(index, name, letter) : name.rows, FIT.part, name)
-  })
+  }
 }
 
 /** @returns {Matches} for a tidy search text that is not empty. */

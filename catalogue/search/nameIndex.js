@@ -86,6 +86,18 @@ const withKeys = (names) => ({
   ),
 })
 
+/** The same names in lists by the first character of their keys, so that a search reads only one. */
+function byInitial({ names, keys }) {
+  const lists = new Map()
+  keys.each.forEach((key, i) => {
+    let list = lists.get(key[0])
+    if (list === undefined) lists.set(key[0], (list = { names: [], keys: { each: [] } }))
+    list.names.push(names[i])
+    list.keys.each.push(key)
+  })
+  return lists
+}
+
 /**
  * All that a table's planets are called. `lowerNames`, `keys` and `letters` go by row. `plain` has
  * the stars that have one name and one spelling, and `varied` every other Name.
@@ -104,13 +116,15 @@ export function indexNames(table) {
     if (isPlain) plain.push({ text, system: text, component: '', rows: host.rows })
     else varied.push(...namesOfHost(host, table, letters))
   }
+  const variedWithKeys = withKeys(varied)
   return {
     ownNames: table.name,
     lowerNames: convertAll(table.name, (text) => text.toLowerCase()),
     keys: convertAll(table.name, keyOf),
     letters,
     plain: withKeys(plain),
-    varied: withKeys(varied),
+    varied: variedWithKeys,
+    variedByInitial: byInitial(variedWithKeys),
     byCoordinates: varied.filter((name) => name.coordinates),
   }
 }

@@ -2,28 +2,30 @@ import { tidySearch } from './keys.js'
 import { FIT, matchNames, otherNameAt } from './matches.js'
 import { suggestName } from './suggestion.js'
 
-const NO_TEXT = { texts: null, needle: '', letter: '' }
-
 /** A method that a refresh took away has no chip left to turn it off, so it does not count. */
 export const activeMethods = (list, methods) =>
   list.methods.filter((method) => methods.includes(method))
 
+/** Tells whether a row's own name holds the text. */
+function holdsText({ letters }, contained) {
+  if (contained === null) return () => false
+  const { texts, needle, letter } = contained
+  if (letter === '') return (row) => texts[row].includes(needle)
+  return (row) => letters[row] === letter && texts[row].includes(needle)
+}
+
 /** The rows that match, best fit first, and within a fit those whose own name holds the text. */
-function rankRows(rows, { letters }, { contained, fits }) {
-  const { texts, needle, letter } = contained ?? NO_TEXT
+function rankRows(rows, index, { contained, fits, foundBy }) {
+  const holds = holdsText(index, contained)
+  const held = rows.filter(holds)
+  if (foundBy.size === 0) return held
+
   const groups = Array.from({ length: 2 * (FIT.planet + 1) }, () => [])
-  const commonest = groups[2 * FIT.part + 1]
-  for (let i = 0; i < rows.length; i++) {
-    const row = rows[i]
-    if (
-      texts !== null &&
-      texts[row].includes(needle) &&
-      (letter === '' || letters[row] === letter)
-    ) {
-      if (fits[row] === FIT.none) commonest.push(row)
-      else groups[2 * fits[row] + 1].push(row)
-    } else if (fits[row] !== FIT.none) groups[2 * fits[row]].push(row)
-  }
+  const fitted = rows.filter((row) => fits[row])
+  for (const row of fitted) groups[2 * fits[row] + Number(holds(row))].push(row)
+  // A name that holds the text fits by a part at least.
+  const anyBetter = fitted.some((row) => fits[row] > FIT.part)
+  groups[2 * FIT.part + 1] = anyBetter ? held.filter((row) => fits[row] <= FIT.part) : held
   return [].concat(...groups.reverse())
 }
 
