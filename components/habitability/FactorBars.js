@@ -18,7 +18,7 @@ function FactorBar({ factor, label, percent, reading, meaning, isModest }) {
       label={[label, value, reading].filter(Boolean).join(', ')}
       meaning={meaning}
       testID={`factor-${factor}`}
-      className='justify-center gap-0.5 py-1.5'
+      className='gap-0.5 pb-0.5 pt-1.5'
     >
       <View className='flex-row flex-wrap items-center gap-x-2'>
         <Body className={`min-w-[8rem] shrink text-sm ${TERM_MARK}`}>{label}</Body>
@@ -44,7 +44,7 @@ export function FactorBars({ bars, total }) {
   const { t } = useTranslation('habitability')
   return (
     <View>
-      <Body className='pb-1 text-sm font-semibold' role='heading' aria-level={3}>
+      <Body className='pb-2 text-sm font-semibold' role='heading' aria-level={3}>
         {t('factors.title', { context: total === null ? 'unscored' : undefined })}
       </Body>
       {bars.map((bar) => (

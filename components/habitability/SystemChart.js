@@ -14,7 +14,7 @@ import { SiblingChoice } from './SiblingChoice.js'
 export function SystemChart({ details }) {
   const { t } = useTranslation('habitability')
   const openPlanet = useOpenPlanet()
-  const { zone, members, title, unplaced } = useMemo(() => explainSystem(details, t), [details, t])
+  const { zone, members, title, caveat } = useMemo(() => explainSystem(details, t), [details, t])
   const hasSiblings = members.length > 1
   if (!zone && !hasSiblings) return null
 
@@ -44,7 +44,7 @@ export function SystemChart({ details }) {
           onChoose={openPlanet}
         />
       )}
-      {unplaced && <Caption className='pt-2 text-xs'>{unplaced}</Caption>}
+      {caveat && <Caption className='pt-2 text-xs'>{caveat}</Caption>}
       {zone?.remark && <Caption className='pt-2 text-xs'>{zone.remark}</Caption>}
     </View>
   )

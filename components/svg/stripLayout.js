@@ -6,6 +6,9 @@ const NEIGHBOURS = { earth: 1, venus: 1.91, mars: 0.43 }
 
 /** The scale reaches at least this factor of light beyond each edge of the zone. */
 const ZONE_MARGIN = 1.7
+/** Only a planet under this much light hugs its star. Another is set off by a factor of light. */
+const SCORCHING_LIGHT = 2000
+const STAR_MARGIN = 2.5
 /** Points kept free of planets: for the star on the left, and for a marker's ring on the right. */
 const INSET = { left: 38, right: 14 }
 const LETTER_GAP = 12
@@ -58,9 +61,17 @@ export function layOutStrip({ optimistic, conservative }, members, width) {
     members.filter(({ starlight }) => starlight !== null),
     ({ starlight }) => -starlight
   )
-  const brightest = Math.max(placed[0].starlight, optimistic.inner * ZONE_MARGIN)
-  const dimmest = Math.min(placed.at(-1).starlight, optimistic.outer / ZONE_MARGIN)
-  const perLog = (width - INSET.left - INSET.right) / (Math.log(brightest) - Math.log(dimmest))
+  const room = width - INSET.left - INSET.right
+  const [most, least] = [placed[0].starlight, placed.at(-1).starlight]
+  const brightest = Math.max(
+    clamp(SCORCHING_LIGHT, most, most * STAR_MARGIN),
+    optimistic.inner * ZONE_MARGIN
+  )
+  // Earth, whose light is 1, stands far enough from the end for both their names to fit.
+  const perLog = Math.min(
+    room / Math.log(brightest / Math.min(least, optimistic.outer / ZONE_MARGIN)),
+    (width - INSET.left - 2 * END_REACH - WORLD_REACH - 1) / Math.log(brightest)
+  )
   const xOf = (light) => INSET.left + perLog * (Math.log(brightest) - Math.log(light))
   const span = ({ inner, outer }) => ({ x: xOf(inner), width: xOf(outer) - xOf(inner) })
 

@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize.js'
 
 import { figuresOf } from '../../planet/figures.js'
 import { resolveInputs } from '../../planet/inputs.js'
-import { portraitOf } from '../../planet/portrait.js'
+import { hasGround, portraitOf } from '../../planet/portrait.js'
 import { planetFromRow } from '../../planet/record.js'
 import { noteOn } from '../../planet/sheet.js'
 import { EARTH_GRAVITY, EARTH_WIDTH_KM, SOLAR_ROWS } from '../../planet/solarSystem.js'
@@ -25,6 +25,8 @@ const yardstickNamed = memoize((name) => {
   return { portrait, figures, score: scorePlanet(planet, inputs, portrait) }
 })
 
+const formatRatio = (ratio) => formatSignificant(ratio, ratio < 1 ? 2 : 3)
+
 /** Each figure's field in the archive, and its lines of text. `unit` is the yardstick's name. */
 const ROWS = {
   radius: {
@@ -33,16 +35,14 @@ const ROWS = {
   },
   mass: {
     field: 'massEarth',
-    word: (mass, t, unit) => [
-      withUnit(unit, formatSignificant(mass / SOLAR_ROWS[unit].pl_bmasse), t),
-    ],
+    word: (mass, t, unit) => [withUnit(unit, formatRatio(mass / SOLAR_ROWS[unit].pl_bmasse), t)],
   },
   gravity: {
     word: (gravity, t) => [withUnit('acceleration', formatRoughly(gravity * EARTH_GRAVITY), t)],
   },
   starlight: {
     field: 'insolationEarth',
-    word: (light, t) => [withUnit('earth', formatSignificant(light), t)],
+    word: (light, t) => [withUnit('earth', formatRatio(light), t)],
   },
   temperature: {
     field: 'eqTempK',
@@ -73,7 +73,7 @@ function wordCell({ figures, portrait, score }, row, unit, t) {
 export function compareWithHome(details, t) {
   const name = details.portrait.body === 'giant' ? 'jupiter' : 'earth'
   const yardstick = t(`habitability:worlds.${name}`)
-  const context = name === 'jupiter' ? 'giant' : undefined
+  const context = hasGround(details.portrait) ? undefined : 'noGround'
   return {
     title: t('habitability:comparison.title', { yardstick }),
     yardstick,

@@ -42,6 +42,17 @@ function describeZone(details, t) {
   }
 }
 
+/** Where the strip and the order of the orbits part ways, or null. */
+function wordCaveat(members, isOrdered, t) {
+  const unplaced = members.filter(({ starlight }) => starlight === null)
+  if (unplaced.length > 0) {
+    const names = unplaced.map(({ name, letter }) => letter ?? name).join(', ')
+    return t('habitability:system.unplaced', { names })
+  }
+  const isJumbled = members.some((one, index) => one.starlight > members[index - 1]?.starlight)
+  return isOrdered && isJumbled ? t('habitability:system.jumbled') : null
+}
+
 /**
  * A planet among its star's others. `zone` is null where the strip cannot be drawn, and a member
  * with no `starlight` has no place on it.
@@ -50,17 +61,10 @@ export function explainSystem(details, t) {
   const { planet, system } = details
   const members = system.planets.map((member) => describeMember(member, planet, t))
   const zone = describeZone(details, t)
-  const unplaced = zone ? members.filter(({ starlight }) => starlight === null) : []
   return {
     zone,
     members,
     title: t('habitability:system.title', { count: members.length, star: planet.hostName }),
-    unplaced:
-      unplaced.length === 0
-        ? null
-        : t('habitability:system.unplaced', {
-            count: unplaced.length,
-            names: unplaced.map(({ name, letter }) => letter ?? name).join(', '),
-          }),
+    caveat: zone && wordCaveat(members, system.isOrdered, t),
   }
 }

@@ -23,7 +23,7 @@ export default {
       'To be “$t(habitability:classes.temperate)” it would also need {{needed}}% for “{{factor}}”.',
     fallback:
       'The scoring model could not be loaded, so this score is a weighted average of the four checks below. Temperature and size count most.',
-    caution: 'The score ranks planets for a closer look. It is not a chance of life.',
+    caution: 'The score ranks planets for a closer look. It is not the chance of finding life.',
   },
   percent: '{{percent}}%',
   parts: {
@@ -81,7 +81,7 @@ export default {
       thin: 'its gravity may be too weak to keep air',
       crushing: 'its gravity could hold a crushing atmosphere',
       eccentric: 'its stretched orbit would swing its climate',
-      deep: 'it holds far too much gas',
+      deep: 'it probably holds far too much gas',
       airDoubtful: 'its gravity rests on doubtful figures',
       airUnknown: 'its gravity is not known',
     },
@@ -143,6 +143,7 @@ export default {
   system: {
     title: 'The {{count}} planets of {{star}}',
     member: '{{name}}, {{kind}}',
+    jumbled: 'The archive’s starlight figures put these planets out of their true order.',
     unplaced: 'Not on the chart, as no starlight is known: {{names}}.',
   },
   worlds: { venus: 'Venus', earth: 'Earth', mars: 'Mars', jupiter: 'Jupiter' },
@@ -152,7 +153,7 @@ export default {
       radius: 'Width',
       mass: 'Mass',
       gravity: 'Surface gravity',
-      gravity_giant: 'Gravity at the clouds',
+      gravity_noGround: 'Gravity',
       starlight: 'Starlight',
       temperature: 'Equilibrium temperature',
       period: 'Year',

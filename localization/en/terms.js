@@ -19,7 +19,8 @@ export default {
     radius: 'The distance straight through the planet, which is twice its radius.',
     mass: '$t(terms:properties.massEarth)',
     gravity: 'How fast a dropped stone gains speed there, so double Earth’s doubles your weight.',
-    gravity_giant: 'How fast a stone would gain speed at the cloud tops, as a giant has no ground.',
+    gravity_noGround:
+      'How fast a dropped stone would gain speed at the planet’s visible edge, such as its cloud tops.',
     starlight: '$t(terms:properties.insolationEarth)',
     temperature: '$t(terms:properties.eqTempK)',
     period: '$t(terms:properties.orbitalPeriodDays)',
@@ -34,7 +35,7 @@ export default {
     massJupiter: 'The same mass beside Jupiter’s, which is 318 times Earth’s.',
     density: 'How tightly its matter is packed: water is 1, rock about 3 and the whole Earth 5.5.',
     eqTempK:
-      'How warm starlight alone would keep it; an atmosphere adds more, and lifts Earth from −18 °C to 15 °C.',
+      'How warm starlight alone would keep it; an atmosphere adds more, and lifts Earth from −18\u00a0°C to 15\u00a0°C.',
     insolationEarth:
       'How much light and heat reach it from its star, beside what Earth gets from the Sun.',
     orbitalPeriodDays:

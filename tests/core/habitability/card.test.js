@@ -33,7 +33,7 @@ const textsOf = (card) =>
     card.breakdown?.cost,
     card.breakdown?.parts.map(({ meaning }) => meaning),
     card.bars.map(({ reading }) => reading),
-    [card.heldBack, card.estimates, card.zone?.place, card.zone?.remark, card.unplaced],
+    [card.heldBack, card.estimates, card.zone?.place, card.zone?.remark, card.caveat],
     card.table.map(({ own }) => [own.lines, own.note]),
     Object.values(card.facts),
   ]
@@ -137,8 +137,20 @@ test('a sibling with no starlight is named as missing from the strip', () => {
   const rows = [{ pl_name: 'X b', pl_insol: 3 }, { pl_name: 'X c' }]
   const [b, c] = allDetailsOf(rows.map((row) => ({ ...row, hostname: 'X' }))).map(cardOf)
 
-  expect(b.unplaced).toMatch(/: c\.$/)
-  expect(c).toMatchObject({ zone: null, unplaced: null, title: 'The 2 planets of X' })
+  expect(b.caveat).toMatch(/: c\.$/)
+  expect(c).toMatchObject({ zone: null, caveat: null, title: 'The 2 planets of X' })
+})
+
+test('starlight that belies the order of the orbits is pointed out', () => {
+  const caveatFor = (outerLight) => {
+    const rows = [
+      { pl_name: 'X b', hostname: 'X', pl_orbper: 5, pl_insol: 30 },
+      { pl_name: 'X c', hostname: 'X', pl_orbper: 9, pl_insol: outerLight },
+    ]
+    return cardOf(allDetailsOf(rows)[0]).caveat
+  }
+  expect(caveatFor(14)).toBeNull()
+  expect(caveatFor(40)).toMatch(/out of their true order/)
 })
 
 describe('terms', () => {
