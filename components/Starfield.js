@@ -8,10 +8,14 @@ import { useReducedMotion } from './useReducedMotion.js'
 
 const MARGIN = 60
 
+/** A new screen has better uses for its first frames, and the drift starts too slowly to see. */
+const DELAY_MS = 2000
+
 const drift = (points, seconds) => ({
   animationName: css.keyframes({
     to: { transform: [{ translateX: -points / 2 }, { translateY: -points }] },
   }),
+  animationDelay: DELAY_MS,
   animationDuration: seconds * 1000,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

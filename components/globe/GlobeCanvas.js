@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native'
 import { createPlayer } from '../../globe/player.js'
 import { ErrorBoundary } from '../ErrorBoundary.js'
 import { useIsCovered, useIsInFront } from '../useIsInFront.js'
+import { useIsPainted } from './useIsPainted.js'
 
 /** The shader smooths its own edges, and one rectangle needs no depth. */
 const WEB_CONTEXT = { antialias: false, depth: false }
@@ -14,6 +15,7 @@ const loadScene = () => require('../../globe/scene.js')
 
 /** One look at one size: a phone's drawing buffer cannot be resized, so give it a new key. */
 export function GlobeCanvas({ look, motion, isActive, onStatus }) {
+  const isPainted = useIsPainted()
   const isCovered = useIsCovered()
   const isRunning = useIsInFront() && isActive
   const [player] = useState(() =>
@@ -36,6 +38,8 @@ export function GlobeCanvas({ look, motion, isActive, onStatus }) {
     if (isCovered) player.coarsen()
   }, [player, isCovered])
 
+  // Making a context would delay the page.
+  if (!isPainted) return null
   return (
     // GLView throws in a browser with no WebGL at all.
     <ErrorBoundary fallback={null} onError={player.loseContext}>

@@ -8,7 +8,6 @@ import { useReducedMotion } from '../useReducedMotion.js'
 import { FlatGlobe } from './FlatGlobe.js'
 import { GlobeCanvas } from './GlobeCanvas.js'
 import { createGlobeGesture } from './globeGesture.js'
-import { useIsPainted } from './useIsPainted.js'
 import { useViewSize } from './useViewSize.js'
 
 const FADE_MS = 240
@@ -21,7 +20,6 @@ const FADING_OUT = { opacity: 0, transitionProperty: 'opacity', transitionDurati
 export function GlobeView({ globe, expectedSize, isActive = true, isInScrollView, onPinchEnd }) {
   const { look, motion, lookKey, description } = globe
   const { size, resizes, onLayout } = useViewSize(expectedSize)
-  const isPainted = useIsPainted()
   const [status, setStatus] = useState('blank')
   const isReduced = useReducedMotion()
   const { width, height } = size ?? expectedSize
@@ -49,7 +47,7 @@ export function GlobeView({ globe, expectedSize, isActive = true, isInScrollView
       >
         {/* A browser paints a lost context white. */}
         <View style={[StyleSheet.absoluteFill, status === 'unavailable' && { opacity: 0 }]}>
-          {isPainted && size && (
+          {size && (
             <GlobeCanvas
               key={`${resizes} ${lookKey}`}
               look={look}

@@ -99,6 +99,18 @@ vec3 eddies(vec3 p, float frequency) {
   return cross(p, slopedNoise(p * frequency).xyz);
 }
 
+// Eddies within eddies, each octave about three times as fine and as weak as the last.
+vec3 turbulentFlow(vec3 p, float frequency, int octaves) {
+  vec3 sum = vec3(0.0);
+  float strength = 1.0;
+  for (int i = 0; i < octaves; i++) {
+    sum += strength * eddies(p, frequency);
+    strength *= 0.34;
+    frequency *= 2.9;
+  }
+  return sum;
+}
+
 // Breaks space into plates: the distance to the nearest crack, and a number for the plate.
 vec2 plates(vec3 p) {
   p += noiseOrigin;

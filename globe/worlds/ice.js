@@ -20,7 +20,7 @@ vec2 rifts(vec3 p) {
 
 vec4 surfaceMap(vec3 p) {
   vec3 bent = p + 0.007 * eddies(p, 2.2);
-  vec3 jagged = bent + 0.001 * eddies(p, 11.0) + 0.0004 * eddies(p, 37.0);
+  vec3 jagged = bent + 0.0011 * turbulentFlow(p, 12.0, 2);
   float grain = fractal(p * 13.0, 5, 0.7);
   float depth = fractal(bent * 1.5 + 11.0, 4, 0.58);
   float shattered = smoothstep(-0.1, 0.55, fractal(p * 1.7 + 29.0, 2, 0.5));

@@ -4,8 +4,8 @@ import { shareBetween, vary } from '../color.js'
 /** Red is the heat of open lava, green the glow that it casts on the crust, and blue is ash. */
 const map = /* glsl */ `
 vec4 surfaceMap(vec3 p) {
-  vec3 bent = p + 0.008 * eddies(p, 2.3) + 0.003 * eddies(p, 7.0);
-  vec3 jagged = bent + 0.0013 * eddies(p, 21.0) + 0.0004 * eddies(p, 60.0);
+  vec3 bent = p + 0.008 * turbulentFlow(p, 2.3, 2);
+  vec3 jagged = bent + 0.0013 * turbulentFlow(p, 21.0, 2);
   float grain = fractal(p * 18.0, 4, 0.68);
   float melt = fractal(bent * 1.3 + 17.0, 5, 0.54) + meltShare;
   float unrest = smoothstep(-0.55, 0.35, melt);

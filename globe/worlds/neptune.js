@@ -6,9 +6,7 @@ vec4 surfaceMap(vec3 p) {
   vec3 spot = pointAt(spotLongitude, spotLatitude);
   float fromSpot = length((p - spot) * vec3(1.0, 1.8, 1.0)) / spotSize;
   vec3 source = turnAbout(p, spot, 2.2 * bell(fromSpot * 0.8));
-  source += unrest * 0.004 * eddies(source, 2.6);
-  source += unrest * 0.0012 * eddies(source, 7.0);
-  source += unrest * 0.0004 * eddies(source, 19.0);
+  source += unrest * 0.0038 * turbulentFlow(source, 2.5, 3);
 
   float bands = fractal(source * vec3(0.2, 2.4, 0.2), 4, 0.55);
   float threads = fractal(source * vec3(2.0, 26.0, 2.0) + 7.0, 4, 0.6);

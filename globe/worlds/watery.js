@@ -24,8 +24,7 @@ float cloudCover(vec3 p) {
     calm *= 1.0 - 0.7 * min(strength, 1.0) * bell(away);
     eye *= mix(1.0, smoothstep(0.02, 0.09, away), smoothstep(0.6, 0.8, strength));
   }
-  wound += 0.02 * eddies(wound, 2.1);
-  wound += 0.004 * eddies(wound, 6.0);
+  wound += 0.016 * turbulentFlow(wound, 2.1, 2);
 
   float fronts = fractal(wound * vec3(1.4, 3.0, 1.4) + 31.0, 4, 0.62);
   float puffs = fractal(mix(p, wound, 0.22) * 21.0, 4, 0.72);
