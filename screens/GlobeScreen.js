@@ -19,7 +19,7 @@ export function GlobeScreen({ navigation, route }) {
     <Screen>
       <Header
         title={name}
-        trailing={<IconButton icon='close' label={t('globe:close')} onPress={navigation.goBack} />}
+        leading={<IconButton icon='close' label={t('globe:close')} onPress={navigation.goBack} />}
       />
       <View className='flex-1' style={{ paddingBottom: bottom }}>
         {details && <FullGlobe details={details} />}

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { useReducer } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 
@@ -21,8 +21,8 @@ export function FullGlobe({ details }) {
   const { width, height } = useWindowDimensions()
   const globe = useGlobe(details)
   const { motion } = globe
-  const [zoom, setZoom] = useState(1)
-  const noteZoom = useCallback(() => setZoom(motion.settledZoom()), [motion])
+  // The zoom lives in `motion`, which React cannot watch.
+  const [, noteZoom] = useReducer((changes) => changes + 1, 0)
   const { visual, portrait } = details
   const dot = {
     name: visual.planetName,
@@ -55,7 +55,7 @@ export function FullGlobe({ details }) {
           {scale && <GlobeScale scale={scale} dot={dot} widest={scaleWidth} />}
           <GlobeCaption {...wordCaption(details, t)} isCentred />
         </View>
-        <GlobeControls zoom={zoom} onZoom={zoomTo} onRecentre={recentre} />
+        <GlobeControls zoom={motion.settledZoom()} onZoom={zoomTo} onRecentre={recentre} />
       </View>
     </>
   )

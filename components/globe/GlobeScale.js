@@ -29,7 +29,7 @@ export function GlobeScale({ scale: { planet, yardsticks, spoken }, dot, widest 
   const largest = Math.max(planet.radius, ...yardsticks.map(({ radius }) => radius))
   const widthOf = ({ radius }) => (widest * radius) / largest
   return (
-    <View accessible role='img' aria-label={spoken} className='flex-row justify-center gap-7'>
+    <View accessible role='img' aria-label={spoken} className='flex-row justify-center gap-8'>
       <Labelled label={planet.label} height={widest}>
         <PlanetDot planet={dot} size={widthOf(planet)} />
       </Labelled>

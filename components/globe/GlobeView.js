@@ -11,7 +11,6 @@ import { createGlobeGesture } from './globeGesture.js'
 import { useViewSize } from './useViewSize.js'
 
 const FADE_MS = 240
-const FADING_OUT = { opacity: 0, transitionProperty: 'opacity', transitionDuration: FADE_MS }
 
 /**
  * A globe from `useGlobe` that fills its parent and follows the fingers. A disc holds its place
@@ -59,7 +58,14 @@ export function GlobeView({ globe, expectedSize, isActive = true, isInScrollView
         </View>
         <Animated.View
           testID='flat-globe'
-          style={[StyleSheet.absoluteFill, isDrawn && (isReduced ? { opacity: 0 } : FADING_OUT)]}
+          style={[
+            StyleSheet.absoluteFill,
+            {
+              opacity: isDrawn ? 0 : 1,
+              transitionProperty: 'opacity',
+              transitionDuration: isDrawn && !isReduced ? FADE_MS : 0,
+            },
+          ]}
         >
           <FlatGlobe look={look} radius={radius * motion.pose.zoom} />
         </Animated.View>

@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
-import { AppState, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { SAMPLE_ROWS } from '../../scripts/standIn/samplePlanets.js'
 import { downloadCatalogue } from '../../state/catalogue.js'
 import { createPhoneContext } from '../support/glPhone.js'
+import { setAppState } from '../support/phoneEvents.js'
 import { takerOfTouch } from '../support/touchPhone.js'
 import { archive, launchApp, openPlanet, openTab, pass, press } from '../support/renderApp.js'
 
@@ -59,12 +60,6 @@ const isDiscShown = () => styleOf(screen.getByTestId('flat-globe')).opacity !== 
 async function refresh() {
   act(() => void downloadCatalogue())
   await pass(500)
-}
-
-function setAppState(state) {
-  AppState.currentState = state
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change')
-  act(() => listeners.forEach(([, listener]) => listener(state)))
 }
 
 beforeEach(() => {
