@@ -6,26 +6,27 @@ import { suggestName } from './suggestion.js'
 export const activeMethods = (list, methods) =>
   list.methods.filter((method) => methods.includes(method))
 
-/** Tells whether a row's own name holds the text. */
-function holdsText({ letters }, contained) {
-  if (contained === null) return () => false
+/** For each row, whether its own name holds the text. Names are quickest read in row order. */
+function rowsHolding({ letters }, contained) {
+  if (contained === null) return new Array(letters.length).fill(false)
   const { texts, needle, letter } = contained
-  if (letter === '') return (row) => texts[row].includes(needle)
-  return (row) => letters[row] === letter && texts[row].includes(needle)
+  if (letter === '') return texts.map((text) => text.includes(needle))
+  return texts.map((text, row) => letters[row] === letter && text.includes(needle))
 }
 
 /** The rows that match, best fit first, and within a fit those whose own name holds the text. */
 function rankRows(rows, index, { contained, fits, foundBy }) {
-  const holds = holdsText(index, contained)
-  const held = rows.filter(holds)
-  if (foundBy.size === 0) return held
+  const holds = rowsHolding(index, contained)
+  if (foundBy.size === 0) return rows.filter((row) => holds[row])
 
   const groups = Array.from({ length: 2 * (FIT.planet + 1) }, () => [])
-  const fitted = rows.filter((row) => fits[row])
-  for (const row of fitted) groups[2 * fits[row] + Number(holds(row))].push(row)
-  // A name that holds the text fits by a part at least.
-  const anyBetter = fitted.some((row) => fits[row] > FIT.part)
-  groups[2 * FIT.part + 1] = anyBetter ? held.filter((row) => fits[row] <= FIT.part) : held
+  // Any name that holds the text fits by a part. Rows of every other fit go to their own groups.
+  function staysWithTheRest(row) {
+    if (holds[row] && fits[row] === FIT.part) return true
+    groups[2 * fits[row] + Number(holds[row])].push(row)
+    return false
+  }
+  groups[2 * FIT.part + 1] = rows.filter((row) => (fits[row] ? staysWithTheRest(row) : holds[row]))
   return [].concat(...groups.reverse())
 }
 
