@@ -1,10 +1,14 @@
 import { FlashList } from '@shopify/flash-list'
-import { startTransition, useEffect, useImperativeHandle, useReducer, useRef } from 'react'
+import { startTransition, useEffect, useImperativeHandle, useMemo, useReducer, useRef } from 'react'
 import { Keyboard } from 'react-native'
 
+import { useIsAfterLaunch } from '../state/firstPaint.js'
 import { WhileFocused } from './WhileFocused'
 
 const KEEP_POSITION = { disabled: true }
+const SCREENFUL = 10
+// A screenful at once: FlashList would measure two rows at a time.
+const FIRST_BATCH = { initialDrawBatchSize: SCREENFUL }
 const FOOT = { paddingBottom: 16 }
 
 /**
@@ -16,18 +20,26 @@ function isInAGap(list) {
   return endIndex >= 0 && startIndex > endIndex
 }
 
-function Rows({ ref, subject, ...props }) {
+function Rows({ ref, subject, data, ...props }) {
   const list = useRef(null)
   useImperativeHandle(ref, () => list.current)
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false })
   }, [subject])
 
+  const isAfterLaunch = useIsAfterLaunch()
+  const rows = useMemo(
+    () => (isAfterLaunch ? data : data.slice(0, SCREENFUL)),
+    [isAfterLaunch, data]
+  )
+
   const [renders, renderAgain] = useReducer((count) => count + 1, 0)
   const closeGap = () => list.current && isInAGap(list.current) && startTransition(renderAgain)
   return (
     <FlashList
       ref={list}
+      data={rows}
+      overrideProps={FIRST_BATCH}
       extraData={renders}
       onCommitLayoutEffect={closeGap}
       maintainVisibleContentPosition={KEEP_POSITION}

@@ -2,6 +2,7 @@ import { Image, View } from 'react-native'
 
 import spheres from '../assets/spheres.png'
 import { cellOf, SHEET } from '../globe/sphereSheet.js'
+import { useIsAfterLaunch } from '../state/firstPaint.js'
 import { colors } from '../utils/theme.js'
 
 const GONE = { name: '', world: 'featureless', baseColor: colors.raised }
@@ -13,6 +14,8 @@ const GONE = { name: '', world: 'featureless', baseColor: colors.raised }
 export function PlanetDot({ planet, size = 28 }) {
   const { name, world, baseColor } = planet ?? GONE
   const { column, row } = cellOf(name, world)
+  // The picture would not have loaded by the first paint.
+  const isAfterLaunch = useIsAfterLaunch()
   return (
     <View
       aria-hidden
@@ -25,17 +28,19 @@ export function PlanetDot({ planet, size = 28 }) {
         backgroundColor: baseColor,
       }}
     >
-      <Image
-        source={spheres}
-        fadeDuration={0}
-        style={{
-          position: 'absolute',
-          left: -column * size,
-          top: -row * size,
-          width: SHEET.columns * size,
-          height: SHEET.rows * size,
-        }}
-      />
+      {isAfterLaunch && (
+        <Image
+          source={spheres}
+          fadeDuration={0}
+          style={{
+            position: 'absolute',
+            left: -column * size,
+            top: -row * size,
+            width: SHEET.columns * size,
+            height: SHEET.rows * size,
+          }}
+        />
+      )}
     </View>
   )
 }

@@ -6,6 +6,7 @@ import { fetchCatalogue } from '../catalogue/archive/request.js'
 import { installCatalogue } from '../catalogue/install.js'
 import { openCatalogue } from '../catalogue/open.js'
 import { createQueue } from '../utils/queue.js'
+import { afterLaunch } from './firstPaint.js'
 
 const DOWNLOAD_SHARE = 0.7
 
@@ -26,8 +27,6 @@ export const useCatalogue = create(() => ({
 // A refresh must not delete the pages that are still being read.
 const inTurn = createQueue()
 
-const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)))
-
 function show(catalogue, openError = null) {
   useCatalogue.setState({ ...NO_CATALOGUE, ...catalogue, isOpening: false, openError })
 }
@@ -38,7 +37,7 @@ const open = (onList) =>
 export const openStoredCatalogue = () =>
   open((catalogue) => {
     show(catalogue)
-    return afterPaint()
+    return afterLaunch()
   })
 
 const report = (from, span) => (share) =>

@@ -6,6 +6,7 @@ import { useEffect } from 'react'
 
 import { fonts } from '../utils/theme.js'
 import { openStoredCatalogue, useCatalogue } from './catalogue.js'
+import { watchForFirstPaint } from './firstPaint.js'
 import { loadSaved } from './saved.js'
 
 const BUNDLED_FONTS = { [fonts.display]: baumans, ...Ionicons.font }
@@ -21,7 +22,9 @@ export function useLaunch() {
 
   const isLaunched = (hasFonts || fontError !== null) && !isOpening
   useEffect(() => {
-    if (isLaunched) SplashScreen.hide()
+    if (!isLaunched) return
+    SplashScreen.hide()
+    watchForFirstPaint()
   }, [isLaunched])
   return isLaunched
 }

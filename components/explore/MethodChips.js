@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
 import { toggleMethod, useFilters } from '../../state/filters.js'
+import { useIsAfterLaunch } from '../../state/firstPaint.js'
 import { useMethods } from '../../state/usePlanets.js'
 import { colors } from '../../utils/theme.js'
 import { Icon } from '../Icon.js'
 import { Tappable } from '../Tappable.js'
 import { Body } from '../Typography.js'
+
+const CHIPS_IN_VIEW = 4
 
 function Chip({ method }) {
   const isChosen = useFilters((state) => state.methods.includes(method))
@@ -32,7 +35,8 @@ function Chip({ method }) {
 
 export function MethodChips() {
   const { t } = useTranslation()
-  const methods = useMethods()
+  const all = useMethods()
+  const methods = useIsAfterLaunch() ? all : all.slice(0, CHIPS_IN_VIEW)
   return (
     <ScrollView
       horizontal
