@@ -8,7 +8,7 @@ import { ORDER_COLUMNS } from './search/sorts.js'
  * second half is a fingerprint of them on a sample, which tests/core/cacheRevision.test.js gives.
  * Raise the first for a change that the sample does not show.
  */
-export const CACHE_REVISION = '2-a929bc01'
+export const CACHE_REVISION = '2-6b6680ea'
 
 /** One value for each planet, from its Assessment. A list row has them all under these names. */
 export const ROW_COLUMNS = {

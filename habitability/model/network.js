@@ -65,12 +65,18 @@ function fits(stored, { features, units }) {
   )
 }
 
+/** Just short of the habitable total, so that no planet outside its zone is called temperate. */
+const MOST_OUTSIDE_ZONE = 0.59
+
 /** Gives the three parts of a score, from a function of five features for each of the BRANCHES. */
-export const joinBranches = (branches) => (planet, inputs, portrait, factors) => ({
-  zone: readZone(branches[zoneBranchOf(planet, inputs)], planet, inputs, portrait, factors),
-  surface: readSurface(branches.surface, planet, inputs, portrait, factors),
-  setting: readSetting(branches.setting, planet, portrait, factors),
-})
+export const joinBranches = (branches) => (planet, inputs, portrait, factors) => {
+  const zone = readZone(branches[zoneBranchOf(planet, inputs)], planet, inputs, portrait, factors)
+  return {
+    zone: portrait.isInZone || zone < MOST_OUTSIDE_ZONE ? zone : MOST_OUTSIDE_ZONE,
+    surface: readSurface(branches.surface, planet, inputs, portrait, factors),
+    setting: readSetting(branches.setting, planet, portrait, factors),
+  }
+}
 
 /**
  * Turns the content of a weights file into a function from a planet to the three parts of its

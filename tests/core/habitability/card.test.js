@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize.js'
+import sortBy from 'lodash/sortBy.js'
 import upperFirst from 'lodash/upperFirst.js'
 
 import { explainScore } from '../../../habitability/explain/card.js'
@@ -75,6 +76,11 @@ const RULES = {
       const sign = { atMost: '<', atLeast: '>' }[mark]
       return (!mark || own.note !== null) && (!sign || own.lines.every((line) => line[0] === sign))
     }),
+  'the strip keeps the order of the orbits, or says that it does not': (card) => {
+    const byLight = sortBy(card.members, ({ starlight }) => -starlight)
+    const isKept = byLight.every((member, index) => member === card.members[index])
+    return !card.zone || !card.system.isOrdered || isKept || card.caveat !== null
+  },
   'it is among its own system once': ({ members }) =>
     members.filter(({ isCurrent }) => isCurrent).length === 1,
 }

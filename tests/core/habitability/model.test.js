@@ -16,7 +16,7 @@ const RUNS = 2000
 function verdictsOn(row) {
   const { planet, inputs, portrait, factors } = prepareRow(row)
   const flags = readSurface((...features) => features.slice(2), planet, inputs, portrait, factors)
-  return [inputs.radius > 2.5, portrait.isWarmthDoubtful, ...flags].join()
+  return [inputs.radius > 2.5, portrait.isInZone, portrait.isWarmthDoubtful, ...flags].join()
 }
 
 describe('properties', () => {

@@ -10,8 +10,7 @@ import { assess, EARTH, logBetween, nearMissRow, scoreOf, wildRow } from './supp
 
 const RUNS = 3000
 
-/** Starlight that misses the zone by this factor is clearly outside it. */
-const CLEARLY = 1.04
+const A_HAIR = 1 + 1e-9
 
 function mustPass({ planet, inputs: { radius, starTeffK }, portrait }) {
   const { inner, outer } = habitableZone(starTeffK).optimistic
@@ -23,11 +22,6 @@ function mustPass({ planet, inputs: { radius, starTeffK }, portrait }) {
   return isSmall && light >= outer && light <= inner && !isExcused
 }
 
-function isClearlyOutside({ inputs: { starlight, starTeffK } }) {
-  const { inner, outer } = habitableZone(starTeffK).optimistic
-  return starlight !== null && (starlight > inner * CLEARLY || starlight < outer / CLEARLY)
-}
-
 const restsOnEstimates = ({ planet, portrait }) =>
   portrait.firmness !== 'measured' || planet.massEarth === null
 
@@ -36,7 +30,7 @@ const EARTH_OUTPUT = scoreOf(EARTH).output
 
 const RULES = {
   'a small planet in its zone reaches 60': (one) => !mustPass(one) || passes(one),
-  'a planet clearly outside its zone does not': (one) => !isClearlyOutside(one) || !passes(one),
+  'a planet outside its zone does not': (one) => one.portrait.isInZone || !passes(one),
   'nor does one whose figures conflict': (one) =>
     one.portrait.firmness !== 'conflicting' || !passes(one),
   'none exceeds Earth': ({ score }) => score.output <= EARTH_OUTPUT,
@@ -107,12 +101,12 @@ test('on the very edges, the worst small planet still clears 60 by a point', () 
   )
 })
 
-test('Earth itself fails just outside the zone of any star', () => {
+test('Earth itself fails a hair outside the zone of any star', () => {
   holds(
     fc.property(logBetween(2300, 8000), (st_teff) => {
       const row = { ...EARTH, st_teff }
-      expect(passes(assess(atEdge(row, 'inner', CLEARLY)))).toBe(false)
-      expect(passes(assess(atEdge(row, 'outer', 1 / CLEARLY)))).toBe(false)
+      expect(passes(assess(atEdge(row, 'inner', A_HAIR)))).toBe(false)
+      expect(passes(assess(atEdge(row, 'outer', 1 / A_HAIR)))).toBe(false)
     })
   )
 })
