@@ -1,5 +1,4 @@
 import { reloadAppAsync } from 'expo'
-import * as SplashScreen from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -10,6 +9,7 @@ import { Notice } from '../components/Notice.js'
 import { Splash } from '../components/Splash.js'
 import { useCatalogue } from '../state/catalogue.js'
 import { useDownload } from '../state/useDownload.js'
+import { endLaunch } from '../state/useLaunch.js'
 
 /** The way out if something in the stored catalogue crashes the app at every launch. */
 function DownloadAgain() {
@@ -37,9 +37,7 @@ function DownloadAgain() {
 
 export function CrashScreen() {
   const { t } = useTranslation()
-  useEffect(() => {
-    SplashScreen.hide()
-  }, [])
+  useEffect(() => endLaunch(), [])
   return (
     <Splash>
       <Message text={t('crash.title')} detail={t('crash.text')}>

@@ -11,6 +11,12 @@ import { loadSaved } from './saved.js'
 
 const BUNDLED_FONTS = { [fonts.display]: baumans, ...Ionicons.font }
 
+/** To be called once the first screen has been rendered, even if that is the crash screen. */
+export function endLaunch() {
+  SplashScreen.hide()
+  watchForFirstPaint()
+}
+
 /** Reads the fonts and what is stored, side by side. True once there is something to show. */
 export function useLaunch() {
   const [hasFonts, fontError] = useFonts(BUNDLED_FONTS)
@@ -22,9 +28,7 @@ export function useLaunch() {
 
   const isLaunched = (hasFonts || fontError !== null) && !isOpening
   useEffect(() => {
-    if (!isLaunched) return
-    SplashScreen.hide()
-    watchForFirstPaint()
+    if (isLaunched) endLaunch()
   }, [isLaunched])
   return isLaunched
 }

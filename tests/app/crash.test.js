@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import { reloadAppAsync } from 'expo'
 
 import { useCatalogue } from '../../state/catalogue.js'
-import { archive, launchApp, press, storage } from '../support/renderApp.js'
+import { archive, launchApp, press, restartApp, storage } from '../support/renderApp.js'
 import { storedNote, storeNotes } from '../support/saved.js'
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }))
@@ -27,4 +27,17 @@ test('after a crash a new download is on offer, and restarts the app once it is 
   expect(reloadAppAsync).toHaveBeenCalledTimes(1)
   expect(await generation()).not.toBe(before)
   expect(await storedNote('K2-18 b')).toBe('mine')
+})
+
+test('the download also ends when the crash came before the first paint', async () => {
+  await launchApp()
+  const before = await generation()
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {})
+  const stopSpoiling = useCatalogue.subscribe(({ list }) => list && (list.orders = null))
+  await restartApp()
+  stopSpoiling()
+  log.mockRestore()
+
+  await press('Download the catalogue again')
+  expect(await generation()).not.toBe(before)
 })
