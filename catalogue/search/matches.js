@@ -92,6 +92,19 @@ function recordStarts(matches, index, key) {
   })
 }
 
+/** Searches all the keys as one text, which without a JIT is quicker than each in turn. */
+function namesHolding({ names, keys: { joined, each } }, needle) {
+  const found = []
+  let [next, nextStart] = [0, 0]
+  let place = needle === '' ? -1 : joined.indexOf(needle)
+  while (place !== -1) {
+    while (nextStart <= place) nextStart += each[next++].length + 1
+    found.push(names[next - 1])
+    place = joined.indexOf(needle, nextStart)
+  }
+  return found
+}
+
 /** "Proxima b" and "Pegasi" leave out a part of the star's name. */
 function recordParts(matches, index, text) {
   const [, star, letter = ''] = /^(.*?)(?: ([b-z]))?$/.exec(text)
@@ -99,9 +112,7 @@ function recordParts(matches, index, text) {
   if (letter && /\d$/.test(star)) return
   const needle = keyOf(star)
   if (letter) matches.contained = within(index.keys, needle, letter)
-  const { names, keys } = index.varied
-  if (!within(keys, needle)) return
-  for (const name of names.filter((_, i) => keys.each[i].includes(needle))) {
+  for (const name of namesHolding(index.varied, needle)) {
     record(matches, letter ? rowsWithLetter(index, name, letter) : name.rows, FIT.part, name)
   }
 }

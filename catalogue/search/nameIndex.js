@@ -15,37 +15,39 @@ import { isInWords, spellingsOf } from './spellings.js'
  * @property {number[]} rows The planets that it names.
  * @property {number[]} [rowsByStart] Those of them that the start of the name is enough to find.
  * @property {object} [otherLetters] From the archive's letters to those that go with this name.
+ * @property {object} [coordinates] As `coordinatesOf` gives them, for a name that has some.
  * @property {boolean} [isPlanet] It names one planet, and takes no letter.
  */
 
 /** A survey's name and a number, as most stars have, can be written in one way only. */
 const HAS_ONE_SPELLING = /^(?!G[Jl])[A-Z][\w-]+[ -][1-9]\d*$/
 
-/** For each host, its planets' rows and every name that they give it. */
+/** For each host, its planets' rows and every name that they give it; and each row's name, split. */
 function groupByHost({ name, hostName }) {
   const hosts = new Map()
   const letters = []
+  const rowStars = []
   for (let row = 0; row < name.length; row++) {
     const { star, letter } = splitPlanet(name[row])
     letters[row] = letter
+    rowStars[row] = star
     const hostsName = hostName[row] ?? star
     let host = hosts.get(hostsName)
     if (host === undefined) hosts.set(hostsName, (host = { stars: [hostsName], rows: [] }))
     host.rows.push(row)
     if (star !== hostsName && !host.stars.includes(star)) host.stars.push(star)
   }
-  return { hosts: [...hosts.values()], letters }
+  return { hosts: [...hosts.values()], letters, rowStars }
 }
 
-function namesOfStar(star, rows, table, otherLetters) {
+function namesOfStar(star, rows, rowStars, otherLetters) {
   const { system, component } = splitStar(star)
   // "Gliese" is to list the GJ planets, and not each planet whose star has a GJ number too.
-  const rowsByStart = isInWords(system)
-    ? rows
-    : rows.filter((row) => splitPlanet(table.name[row]).star === star)
+  const rowsByStart = isInWords(system) ? rows : rows.filter((row) => rowStars[row] === star)
   const coordinates = coordinatesOf(system)
+  const ending = star.slice(system.length)
   return spellingsOf(system).map((spelling) => ({
-    text: spelling + star.slice(system.length),
+    text: spelling + ending,
     system: spelling,
     component,
     rows,
@@ -59,8 +61,9 @@ function nameOfPlanet(text, row) {
   return { text, system: text, component: '', rows: [row], rowsByStart: [row], isPlanet: true }
 }
 
-function namesOfHost(host, table, letters) {
+function namesOfHost(host, table, planets) {
   const { rows } = host
+  const { letters, rowStars } = planets
   const stars = host.stars.map((star) => star.replace(/\s+/g, ' '))
   const listed = stars.map(primaryOf)
   const known = [...new Set([...listed, ...listed.flatMap((star) => STAR_NAMES.get(star) ?? [])])]
@@ -68,8 +71,8 @@ function namesOfHost(host, table, letters) {
   const others = [...(iau ? [iau.name] : []), ...known.filter((star) => !listed.includes(star))]
   const otherLetters = OTHER_LETTERS.get(listed[0])
   return [
-    ...stars.flatMap((star) => namesOfStar(star, rows, table)),
-    ...others.flatMap((star) => namesOfStar(star, rows, table, otherLetters)),
+    ...stars.flatMap((star) => namesOfStar(star, rows, rowStars)),
+    ...others.flatMap((star) => namesOfStar(star, rows, rowStars, otherLetters)),
     ...rows.flatMap((row) =>
       [iau?.planets.get(letters[row]), NICKNAMES.get(table.name[row])]
         .filter(Boolean)
@@ -103,7 +106,7 @@ function byInitial({ names, keys }) {
  * the stars that have one name and one spelling, and `varied` every other Name.
  */
 export function indexNames(table) {
-  const { hosts, letters } = groupByHost(table)
+  const { hosts, ...planets } = groupByHost(table)
   const plain = []
   const varied = []
   for (const host of hosts) {
@@ -114,14 +117,14 @@ export function indexNames(table) {
       !STAR_NAMES.has(text) &&
       !IAU_NAMES.has(text)
     if (isPlain) plain.push({ text, system: text, component: '', rows: host.rows })
-    else varied.push(...namesOfHost(host, table, letters))
+    else varied.push(...namesOfHost(host, table, planets))
   }
   const variedWithKeys = withKeys(varied)
   return {
     ownNames: table.name,
     lowerNames: convertAll(table.name, (text) => text.toLowerCase()),
     keys: convertAll(table.name, keyOf),
-    letters,
+    letters: planets.letters,
     plain: withKeys(plain),
     varied: variedWithKeys,
     variedByInitial: byInitial(variedWithKeys),

@@ -16,19 +16,23 @@ const LEADING_ZEROS = /([ V+-])0+(?=\d)/g
 
 function firstWordSpellings(word) {
   // "gam1" is also written without its 1.
-  const [, letters, number] = /^(.*?)(\d*)$/.exec(word)
-  const synonyms = FIRST_WORDS.get(letters) ?? [letters]
-  const numbered = synonyms.map((synonym) => synonym + number)
-  return number && FIRST_WORDS.has(letters) ? [...numbered, ...synonyms] : numbered
+  const number = /\d$/.test(word) ? word.slice(-1) : ''
+  const synonyms = FIRST_WORDS.get(word.slice(0, word.length - number.length))
+  if (!synonyms) return [word]
+  return number ? [...synonyms.map((synonym) => synonym + number), ...synonyms] : synonyms
 }
 
 function wordSpellings(system) {
-  const [first, ...rest] = system.split(' ')
-  const last = rest.pop()
-  const lasts = CONSTELLATIONS.has(last) ? [CONSTELLATIONS.get(last), last] : [last]
-  return firstWordSpellings(first).flatMap((one) =>
-    lasts.map((end) => [one, ...rest, end].join(' '))
-  )
+  const [start, end] = [system.indexOf(' '), system.lastIndexOf(' ') + 1]
+  if (start === -1) return [system]
+  const [middle, last] = [system.slice(start, end), system.slice(end)]
+  const genitive = CONSTELLATIONS.get(last)
+  const spellings = []
+  for (const first of firstWordSpellings(system.slice(0, start))) {
+    if (genitive) spellings.push(first + middle + genitive)
+    spellings.push(first + middle + last)
+  }
+  return spellings
 }
 
 /** True of a name that is made of words, and is no catalogue number: "Pollux", "51 Peg". */
@@ -37,9 +41,9 @@ export const isInWords = (system) =>
 
 /** Every way to write a system's name, the fullest first: "eps Eri" is also "Epsilon Eridani". */
 export function spellingsOf(system) {
-  const spellings = system.includes(' ') ? wordSpellings(system) : [system]
+  const spellings = wordSpellings(system)
   // The L of a microlensing event stands for the lens.
   if (/-\d+L$/.test(system)) spellings.push(system.slice(0, -1))
-  const unpadded = spellings.map((spelling) => spelling.replace(LEADING_ZEROS, '$1'))
-  return [...new Set([...spellings, ...unpadded])]
+  if (system.search(LEADING_ZEROS) === -1) return spellings
+  return [...spellings, ...spellings.map((spelling) => spelling.replace(LEADING_ZEROS, '$1'))]
 }

@@ -11,15 +11,19 @@ const STAR_AND_PLANET = /^(.+?[\d ])\W*(?:ab?|([bc]))?\W*(?:([b-z])|\.\d\d)$/
 const slipsAllowedIn = ({ length }) => (length < 3 ? 0 : length < 5 ? 1 : MOST_SLIPS)
 const digitsOf = (key) => key.replace(/\D/g, '')
 
-/** Two slips leave one of a key's three pieces whole, so only names with a piece need measuring. */
-function namesSharingAPiece(index, key) {
-  const third = (n) =>
-    key.slice(Math.round((key.length * n) / 3), Math.round((key.length * (n + 1)) / 3))
-  const [first, second, last] = [0, 1, 2].map(third)
+/**
+ * The names worth measuring. Of a key's three pieces, one slip leaves two whole and two slips one,
+ * and only a name with the same number may be two slips away.
+ */
+function namesNear(index, key) {
+  const cut = (thirds) => Math.round((key.length * thirds) / 3)
+  const [first, second, last] = [0, 1, 2].map((n) => key.slice(cut(n), cut(n + 1)))
+  const [number = ''] = /\d+/.exec(key) ?? []
   const found = []
   for (const { names, keys } of [index.plain, index.varied]) {
     keys.each.forEach((other, i) => {
-      if (other.includes(first) || other.includes(second) || other.includes(last)) {
+      const pieces = other.includes(first) + other.includes(second) + other.includes(last)
+      if (pieces > 1 || (pieces === 1 && other.includes(number))) {
         found.push({ key: other, text: names[i].text, name: names[i] })
       }
     })
@@ -53,7 +57,7 @@ export function suggestName(index, text) {
   const key = keyOf(star)
   if (key === '') return null
   const digits = digitsOf(key)
-  const named = namesSharingAPiece(index, key)
+  const named = namesNear(index, key)
 
   const allowed = slipsAllowedIn(key)
   const bound = { maxDistance: allowed + 1 }
