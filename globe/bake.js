@@ -1,4 +1,4 @@
-import { LinearMipmapLinearFilter, WebGLCubeRenderTarget, WebGLRenderTarget } from 'three'
+import { LinearMipmapNearestFilter, WebGLCubeRenderTarget, WebGLRenderTarget } from 'three'
 
 import { createPass } from './pass.js'
 import { surfaceBakeShader } from './shaders/bake.js'
@@ -15,7 +15,12 @@ const SIZE_STEP = 128
 /** A frame bakes no more than this, so that a weak GPU is never held by one long draw. */
 const TEXELS_PER_STRIP = 2 ** 17
 
-const MIPMAPPED = { depthBuffer: false, generateMipmaps: true, minFilter: LinearMipmapLinearFilter }
+/** One level for each read, in place of a blend of two: the step between levels cannot be seen. */
+const MIPMAPPED = {
+  depthBuffer: false,
+  generateMipmaps: true,
+  minFilter: LinearMipmapNearestFilter,
+}
 
 /** A face spans a quarter turn. It gets about a texel for each pixel, as far as memory allows. */
 function faceSizeFor(radiusInPixels) {

@@ -9,7 +9,14 @@ import {
   Scene,
 } from 'three'
 
-const CORNERS = [-1, -1, 0, 1, -1, 0, 1, 1, 0, -1, -1, 0, 1, 1, 0, -1, 1, 0]
+const SQUARE = [
+  [-1, -1],
+  [1, -1],
+  [1, 1],
+  [-1, -1],
+  [1, 1],
+  [-1, 1],
+]
 const PRECISION = ['float', 'int', 'sampler2D', 'samplerCube']
   .map((type) => `precision highp ${type};`)
   .join('\n')
@@ -38,10 +45,11 @@ function link(renderer, scene, camera, material) {
 }
 
 /**
- * One draw call: a shader run over a rectangle. `traits` are numbers and colours that stay fixed,
+ * One draw call: a shader run over triangles. `traits` are numbers and colours that stay fixed,
  * and are declared for the shader. `inputs` are the first values of the uniforms that it declares.
  */
-export function createPass(renderer, { vertex = WHOLE_TARGET, fragment, traits, inputs = {} }) {
+export function createPass(renderer, options) {
+  const { corners = SQUARE, vertex = WHOLE_TARGET, fragment, traits, inputs = {} } = options
   const values = Object.entries({ ...traits, ...inputs })
   const material = new RawShaderMaterial({
     glslVersion: GLSL3,
@@ -53,7 +61,8 @@ export function createPass(renderer, { vertex = WHOLE_TARGET, fragment, traits, 
     depthWrite: false,
   })
   const geometry = new BufferGeometry()
-  geometry.setAttribute('position', new BufferAttribute(new Float32Array(CORNERS), 3))
+  const positions = new Float32Array(corners.flatMap(([x, y]) => [x, y, 0]))
+  geometry.setAttribute('position', new BufferAttribute(positions, 3))
   const mesh = new Mesh(geometry, material)
   mesh.frustumCulled = false
   const scene = new Scene().add(mesh)

@@ -5,7 +5,7 @@ import { frameGlobe, GLOW_REACH } from './framing.js'
 import { MAX_ZOOM } from './motion.js'
 import { createPass } from './pass.js'
 import { createRenderer } from './renderer.js'
-import { FRAME_VERTEX_SHADER, frameShader } from './shaders/frame.js'
+import { FRAME_CORNERS, FRAME_VERTEX_SHADER, frameShader } from './shaders/frame.js'
 
 /** The share of the view's half height over which a zoomed globe fades, in place of being cut. */
 const EDGE_FADE = 0.06
@@ -18,11 +18,13 @@ export function createScene(gl, look, fragment = frameShader(look)) {
   const renderer = createRenderer(gl)
   const surface = createSurface(renderer, look, radius * MAX_ZOOM)
   const pass = createPass(renderer, {
+    corners: FRAME_CORNERS,
     vertex: FRAME_VERTEX_SHADER,
     fragment,
     traits: look.traits,
     inputs: {
-      reach: look.hasRings ? look.traits.ringOuter : GLOW_REACH,
+      sphereReach: look.traits.glow > 0 ? GLOW_REACH : 1,
+      ringReach: look.hasRings ? look.traits.ringOuter : 0,
       ringProfile: null,
       surfaceCube: null,
       texelAngle: 0,

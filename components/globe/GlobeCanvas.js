@@ -7,7 +7,7 @@ import { ErrorBoundary } from '../ErrorBoundary.js'
 import { useIsCovered, useIsInFront } from '../useIsInFront.js'
 import { useIsPainted } from './useIsPainted.js'
 
-/** The shader smooths its own edges, and one rectangle needs no depth. */
+/** The shader smooths its own edges, and one polygon needs no depth. */
 const WEB_CONTEXT = { antialias: false, depth: false }
 
 /** Required here, so that three is in the bundle but is not evaluated until a planet opens. */

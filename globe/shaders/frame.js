@@ -1,19 +1,45 @@
+import range from 'lodash/range.js'
+
 import { GLOW_REACH } from '../framing.js'
 import { CUBE } from './cube.js'
 import { DITHER } from './dither.js'
 import { NO_RINGS, RINGS } from './rings.js'
 
-/** A rectangle just round the planet. `point` is in planet radii from its centre. */
+const SIDES = 12
+
+const cornerAt = (index) =>
+  [Math.cos, Math.sin].map(
+    (part) => part((2 * Math.PI * index) / SIDES) / Math.cos(Math.PI / SIDES)
+  )
+
+/** The triangles of a polygon that just holds a circle of radius 1. */
+export const FRAME_CORNERS = range(1, SIDES - 1)
+  .flatMap((index) => [0, index, index + 1])
+  .map(cornerAt)
+
+/**
+ * Stretches that polygon round the planet and its rings, so that little empty space is shaded.
+ * `point` is in planet radii from the centre.
+ */
 export const FRAME_VERTEX_SHADER = /* glsl */ `
+uniform mat3 planetToView;
 uniform vec2 halfView;
-uniform float reach;
+uniform float pixelSize;
+uniform float sphereReach;
+uniform float ringReach;
 in vec3 position;
 out vec2 point;
 
 void main() {
-  point = position.xy * min(halfView, reach);
+  vec3 axis = planetToView[1];
+  vec2 up = normalize(axis.xy);
+  vec2 reach = max(ringReach * vec2(1.0, abs(axis.z)), sphereReach) + 2.0 * pixelSize;
+  point = mat2(up.y, -up.x, up) * (position.xy * reach);
   gl_Position = vec4(point / halfView, 0.0, 1.0);
 }`
+
+/** As a constant, it lets the compiler drop the rim and the sunset, which no giant has. */
+const NO_GLOW = '#define glow 0.0'
 
 const READ_BAKED_MAP = /* glsl */ `
 uniform samplerCube surfaceCube;
@@ -107,8 +133,11 @@ vec3 lightPlanet(vec3 normal) {
   float facing = mix(1.0, sqrt(normal.z), limbDarkening);
   light *= facing;
 
-  float mirror = max(dot(normal, normalize(toStar + TO_EYE)), 0.0);
-  float glint = surface.gloss * (0.55 * pow(mirror, 420.0) + 0.07 * pow(mirror, 50.0));
+  float glint = 0.0;
+  if (surface.gloss > 0.0) {
+    float mirror = max(dot(normal, normalize(toStar + TO_EYE)), 0.0);
+    glint = surface.gloss * (0.55 * pow(mirror, 420.0) + 0.07 * pow(mirror, 50.0));
+  }
   vec3 albedo = toLinear(surface.color);
   vec3 color = (albedo + glint) * toLinear(starlight) * sunset(height) * light;
   color = withClouds(color + albedo * NIGHT_LIGHT, p, starward, footprint, height);
@@ -149,8 +178,9 @@ void main() {
  * Traces the sphere, its air and its rings for each pixel, which gives smooth edges with no
  * multisampling. `mapReader` is the GLSL that defines `readMap`.
  */
-export const frameShader = ({ world, hasRings }, mapReader = READ_BAKED_MAP) =>
+export const frameShader = ({ world, hasRings, traits }, mapReader = READ_BAKED_MAP) =>
   [
+    traits.glow === 0 ? NO_GLOW : '',
     COMMON,
     DITHER,
     DAYLIGHT,

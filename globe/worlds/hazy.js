@@ -4,7 +4,7 @@ import { glowingMaterial, glowTraits, scorchOf } from './glowing.js'
 
 /** Air too deep to see through, drawn out by winds that are fastest at the equator. */
 const map = /* glsl */ `
-const int FLOW_STEPS = 5;
+const int FLOW_STEPS = 6;
 
 vec4 surfaceMap(vec3 p) {
   float fromEquator = sqrt(p.y * p.y + 0.012);
@@ -15,8 +15,8 @@ vec4 surfaceMap(vec3 p) {
     frequency *= 1.8;
   }
 
-  float billows = fractal(source * vec3(0.9, layering, 0.9) + 13.0, 5, 0.52);
-  float silk = fractal(source * vec3(2.5, 16.0, 2.5) + 43.0, 4, 0.62);
+  float billows = fractal(source * vec3(0.9, layering, 0.9) + 13.0, 6, 0.52);
+  float silk = fractal(source * vec3(2.5, 16.0, 2.5) + 43.0, 5, 0.64);
   float belts = sin(source.y * beltCount + noiseOrigin.x);
   float height = 0.52 + contrast * (0.52 * billows + 0.17 * silk + 0.34 * belts);
   float latitude = abs(source.y) + 0.05 * billows;
@@ -28,7 +28,7 @@ vec4 surfaceMap(vec3 p) {
   return vec4(color, height);
 }`
 
-const hazy = (traits) => ({ map, material: glowingMaterial({ relief: 0.003 }), traits })
+const hazy = (traits) => ({ map, material: glowingMaterial({ relief: 0 }), traits })
 
 /** Seen edge on, any fine haze scatters blue, as Titan's does. */
 const SCATTERED_BLUE = fromHex('#9cc8ff')
