@@ -20,7 +20,7 @@ export function pageInWords(details) {
   const { planetName, total, classLabel, insights } = describeResult(details, t)
   const caption = wordCaption(details, t)
   const { breakdown, bars, fallback, heldBack, estimates } = explainScore(details, t)
-  const { zone, members } = explainSystem(details, t)
+  const { zone, members, caveat } = explainSystem(details, t)
   const { title, rows } = compareWithHome(details, t)
   const facts = Object.values(wordFacts(planet, iauNameOf(planet), t))
   return {
@@ -35,7 +35,7 @@ export function pageInWords(details) {
     parts: breakdown && byLabel(breakdown.parts, ({ percent }) => percentOf(percent)),
     costsMost: breakdown?.cost ?? null,
     factors: byLabel(bars, ({ percent, reading }) => withNote(percentOf(percent) ?? '—', reading)),
-    remarks: [fallback, heldBack, zone?.remark, ...estimates].filter(Boolean),
+    remarks: [fallback, heldBack, caveat, zone?.remark, ...estimates].filter(Boolean),
     zone: zone?.place ?? null,
     siblings: members.filter(({ isCurrent }) => !isCurrent).map(({ name }) => name),
     comparison: {

@@ -13,7 +13,7 @@ import { SystemChart } from './SystemChart.js'
 
 /**
  * A planet's score and the reasons for it. Where there is no score to speak of, what the planet is
- * comes first. What starts below the fold waits for `isWhole`.
+ * comes first. The bars, which are below the fold, wait for `isWhole`.
  */
 export const HabitabilityCard = memo(function HabitabilityCard({ details, isWhole }) {
   const { t } = useTranslation('habitability')
@@ -37,23 +37,19 @@ export const HabitabilityCard = memo(function HabitabilityCard({ details, isWhol
       {breakdown && <ScoreParts {...breakdown} isModest={leadsWithInsights} />}
       {fallback && <Caption>{fallback}</Caption>}
       {heldBack && <Caption>{heldBack}</Caption>}
-      {isWhole && (
+      <SystemChart details={details} />
+      {score.total > 0 && (
         <>
-          <SystemChart details={details} />
-          {score.total > 0 && (
-            <>
-              <Rule />
-              <InsightList details={details} />
-            </>
-          )}
           <Rule />
-          <FactorBars bars={bars} total={score.total} />
-          {score.total > 0 && (
-            <Caption className='text-xs' testID='score-footnote'>
-              {[...estimates, t('total.caution')].join(' ')}
-            </Caption>
-          )}
+          <InsightList details={details} />
         </>
+      )}
+      <Rule />
+      {isWhole && <FactorBars bars={bars} total={score.total} />}
+      {score.total > 0 && (
+        <Caption className='text-xs' testID='score-footnote'>
+          {[...estimates, t('total.caution')].join(' ')}
+        </Caption>
       )}
     </Panel>
   )

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react'
+import { useDeferredValue, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
@@ -9,18 +9,14 @@ import { Comparison } from './Comparison.js'
 import { KeyFacts } from './KeyFacts.js'
 import { NotePanel } from './NotePanel.js'
 import { PropertySheet } from './PropertySheet.js'
-import { useStage } from './useStage.js'
-
-// The first paint holds the globe and the top of the card. These follow it.
-const WHOLE_CARD = 1
-const TABLES = 2
 
 export function PlanetPage({ details, bottom, onExpand }) {
   const { t } = useTranslation()
   const { planet } = details
   const globeHeight = useRef(Infinity)
   const [isGlobeInView, setGlobeInView] = useState(true)
-  const stage = useStage(TABLES)
+  // The bars and the tables start below the fold, so the first paint does not wait for them.
+  const isWhole = useDeferredValue(true, false)
 
   const keepGlobeHeight = ({ nativeEvent: { layout } }) => {
     // In a browser, a covered page reports no height.
@@ -42,9 +38,9 @@ export function PlanetPage({ details, bottom, onExpand }) {
         <KeyFacts planet={planet} />
         {planet.extra.disputed === 1 && <Notice text={t('planet.disputed')} />}
         <NotePanel name={planet.name} />
-        <HabitabilityCard details={details} isWhole={stage >= WHOLE_CARD} />
-        {stage >= TABLES && <Comparison details={details} />}
-        {stage >= TABLES && <PropertySheet details={details} />}
+        <HabitabilityCard details={details} isWhole={isWhole} />
+        {isWhole && <Comparison details={details} />}
+        {isWhole && <PropertySheet details={details} />}
       </View>
     </ScrollView>
   )
