@@ -5,6 +5,7 @@ import sortBy from 'lodash/sortBy.js'
 
 import { WORLD_NAMES, worldOf } from '../globe/worldChoice.js'
 import { i18n } from '../localization/i18n.js'
+import { EARTH_EQ_TEMP_K } from '../planet/solarSystem.js'
 import { colors } from '../utils/theme.js'
 import { runCommand } from './command.js'
 import { paintIn, withBarePage } from './globe/barePage.js'
@@ -26,7 +27,7 @@ const PLACES = [
 
 function pickRange(subjects) {
   if (subjects.length <= PLACES.length) return subjects
-  const byWarmth = sortBy(subjects, ({ portrait }) => portrait.temperatureK ?? 0)
+  const byWarmth = sortBy(subjects, ({ portrait }) => portrait.temperatureK ?? EARTH_EQ_TEMP_K)
   return PLACES.map(({ share, hasRings }) => {
     const from = Math.floor(share * byWarmth.length)
     const near = byWarmth.slice(from, from + Math.ceil(byWarmth.length / 10))
