@@ -7,7 +7,7 @@ import { RING_BAKE_SHADER, RING_TEXELS } from './shaders/rings.js'
 const FACES = 6
 
 // Texels along a face. The first frame waits for the sketch, and the draft follows within a fade.
-const SKETCH_SIZE = 40
+const SKETCH_SIZE = 32
 const DRAFT_SIZE = 256
 const LARGEST_SIZE = 1024
 const SIZE_STEP = 128

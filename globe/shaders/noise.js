@@ -80,6 +80,18 @@ float fractal(vec3 p, int octaves, float roughness) {
   return sum;
 }
 
+// Three fractals, one for each column of points. It compiles in a third of the time of three calls.
+vec3 fractals(mat3 points, ivec3 octaves, vec3 roughness) {
+  vec3 sums = vec3(0.0);
+  for (int i = 0; i < 3; i++) {
+    sums = vec3(sums.yz, fractal(points[0], octaves.x, roughness.x));
+    points = mat3(points[1], points[2], points[0]);
+    octaves = octaves.yzx;
+    roughness = roughness.yzx;
+  }
+  return sums;
+}
+
 // Mountain chains from 0 to about 1: sharp crests, with finer crests on their flanks.
 float ridges(vec3 p, int octaves) {
   float sum = 0.0;
@@ -111,6 +123,17 @@ vec3 turbulentFlow(vec3 p, float frequency, int octaves) {
   return sum;
 }
 
+// Moves a point of a crust by wide eddies, and then by fine ones too, which roughen its cracks.
+void deform(vec3 p, out vec3 bent, out vec3 jagged) {
+  bent = jagged = p;
+  float frequency = 2.3;
+  for (int i = 0; i < 4; i++) {
+    jagged += 0.0165 * pow(frequency, -0.9) * eddies(p, frequency);
+    if (i < 2) bent = jagged;
+    frequency *= 2.9;
+  }
+}
+
 // Breaks space into plates: the distance to the nearest crack, and a number for the plate.
 vec2 plates(vec3 p) {
   p += noiseOrigin;
@@ -129,4 +152,14 @@ vec2 plates(vec3 p) {
     nearest = isNearest ? centre : nearest;
   }
   return vec2(sqrt(second.w) - sqrt(nearest.w), plate);
+}
+
+// Large plates in xy, and in zw plates that are so many times finer.
+vec4 nestedPlates(vec3 p, float finer) {
+  vec4 both = vec4(0.0);
+  for (int i = 0; i < 2; i++) {
+    both = vec4(both.zw, plates(p));
+    p *= finer;
+  }
+  return both;
 }`

@@ -19,14 +19,17 @@ vec2 rifts(vec3 p) {
 }
 
 vec4 surfaceMap(vec3 p) {
-  vec3 bent = p + 0.007 * eddies(p, 2.2);
-  vec3 jagged = bent + 0.0011 * turbulentFlow(p, 12.0, 2);
-  float grain = fractal(p * 13.0, 5, 0.7);
-  float depth = fractal(bent * 1.5 + 11.0, 4, 0.58);
-  float shattered = smoothstep(-0.1, 0.55, fractal(p * 1.7 + 29.0, 2, 0.5));
+  vec3 bent, jagged;
+  deform(p, bent, jagged);
+  jagged = mix(p, jagged, 0.7);
+  vec3 fields = fractals(mat3(p * 13.0, bent * 1.5 + 11.0, p * 1.7 + 29.0), ivec3(5, 4, 2), vec3(0.7, 0.58, 0.5));
+  float grain = fields.x;
+  float depth = fields.y;
+  float shattered = smoothstep(-0.1, 0.55, fields.z);
 
-  vec2 sheets = plates(jagged * sheetScale);
-  vec2 floes = plates(jagged * sheetScale * 3.7);
+  vec4 pieces = nestedPlates(jagged * sheetScale, 3.7);
+  vec2 sheets = pieces.xy;
+  vec2 floes = pieces.zw;
   vec2 rift = rifts(jagged);
   float sheetCracks = stroke(sheets.x / sheetScale, 0.0044 + 0.002 * depth) * (0.75 + 0.4 * grain);
   float floeCracks = stroke(floes.x / (sheetScale * 3.7), 0.0018) * shattered * (0.65 + 0.3 * grain);

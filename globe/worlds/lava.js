@@ -4,15 +4,17 @@ import { shareBetween, vary } from '../color.js'
 /** Red is the heat of open lava, green the glow that it casts on the crust, and blue is ash. */
 const map = /* glsl */ `
 vec4 surfaceMap(vec3 p) {
-  vec3 bent = p + 0.008 * turbulentFlow(p, 2.3, 2);
-  vec3 jagged = bent + 0.0013 * turbulentFlow(p, 21.0, 2);
-  float grain = fractal(p * 18.0, 4, 0.68);
-  float melt = fractal(bent * 1.3 + 17.0, 5, 0.54) + meltShare;
+  vec3 bent, jagged;
+  deform(p, bent, jagged);
+  vec3 fields = fractals(mat3(p * 18.0, bent * 1.3 + 17.0, p * 6.0), ivec3(4, 5, 1), vec3(0.68, 0.54, 0.0));
+  float grain = fields.x;
+  float melt = fields.y + meltShare;
   float unrest = smoothstep(-0.55, 0.35, melt);
 
-  vec2 slabs = plates(jagged * slabScale);
-  vec2 shards = plates(jagged * slabScale * 4.2);
-  float riftWidth = max(0.025 + 0.05 * unrest + 0.05 * noise(p * 6.0), 0.012);
+  vec4 pieces = nestedPlates(jagged * slabScale, 4.2);
+  vec2 slabs = pieces.xy;
+  vec2 shards = pieces.zw;
+  float riftWidth = max(0.025 + 0.05 * unrest + 0.05 * fields.z, 0.012);
   float rifts = exp(-slabs.x / riftWidth) * mix(0.75, 1.0, unrest);
   float nearRift = exp(-slabs.x * 5.5);
   float crazing = exp(-shards.x / 0.085) * min(0.5 * unrest * unrest + 0.4 * nearRift + 0.06, 0.72);

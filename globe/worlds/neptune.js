@@ -8,8 +8,11 @@ vec4 surfaceMap(vec3 p) {
   vec3 source = turnAbout(p, spot, 2.2 * bell(fromSpot * 0.8));
   source += unrest * 0.0038 * turbulentFlow(source, 2.5, 3);
 
-  float bands = fractal(source * vec3(0.2, 2.4, 0.2), 4, 0.55);
-  float threads = fractal(source * vec3(2.0, 26.0, 2.0) + 7.0, 4, 0.6);
+  mat3 stretched = mat3(source * vec3(0.2, 2.4, 0.2), source * vec3(2.0, 26.0, 2.0) + 7.0, source * vec3(6.0, 48.0, 6.0) + 61.0);
+  vec3 fields = fractals(stretched, ivec3(4), vec3(0.55, 0.6, 0.62));
+  float bands = fields.x;
+  float threads = fields.y;
+  float fibres = fields.z;
   float tone = 0.52 + banding * bands + 0.05 * unrest * threads;
   vec3 color = mix(deepAir, midAir, smoothstep(0.0, 0.55, tone));
   color = mix(color, highHaze, smoothstep(0.45, 1.15, tone));
@@ -19,7 +22,6 @@ vec4 surfaceMap(vec3 p) {
 
   float lanes = fractal(source * vec3(1.1, 6.0, 1.1) + 37.0, 2, 0.5) + streakiness;
   lanes += 0.5 * bell((fromSpot - 1.35) * 2.5) * smoothstep(0.0, 0.08, spot.y - p.y);
-  float fibres = fractal(source * vec3(6.0, 48.0, 6.0) + 61.0, 4, 0.62);
   float cirrus = smoothstep(0.1, 0.95, lanes) * smoothstep(-1.0, 1.0, fibres) * (1.0 - p.y * p.y);
   return vec4(mix(color, cirrusColor, 0.85 * cirrus), tone + 0.4 * cirrus - 0.35 * darkSpot);
 }`

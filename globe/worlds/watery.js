@@ -37,9 +37,8 @@ float cloudCover(vec3 p) {
 
 vec4 surfaceMap(vec3 p) {
   vec3 bent = p + 0.012 * eddies(p, 1.7);
-  float continents = fractal(bent * landScale, 3, 0.5) - seaLevel;
-  float coasts = fractal(p * 7.5 + 7.0, 6, 0.58);
-  float elevation = continents + 0.15 * coasts;
+  vec3 fields = fractals(mat3(bent * landScale, p * 7.5 + 7.0, bent * 1.9 + 53.0), ivec3(3, 6, 8), vec3(0.5, 0.58, 0.68));
+  float elevation = fields.x - seaLevel + 0.15 * fields.y;
 
   float ranges = smoothstep(-0.15, 0.45, noise(bent * 2.6 + 13.0)) * smoothstep(0.0, 0.22, elevation);
   float crests = ridges(p * 9.0, 5);
@@ -47,7 +46,7 @@ vec4 surfaceMap(vec3 p) {
   float relief = crests * mix(0.2, mix(0.2, 1.0, ranges), smoothstep(0.0, 0.06, elevation));
 
   float tradeWinds = bell((abs(p.y) - 0.38) / 0.2);
-  float mineral = 0.38 + 0.21 * fractal(bent * 1.9 + 53.0, 8, 0.68) + 0.14 * tradeWinds;
+  float mineral = 0.38 + 0.21 * fields.z + 0.14 * tradeWinds;
   mineral += 0.2 * clamp(elevation, 0.0, 0.6);
   return vec4(0.5 + 0.5 * elevation / (abs(elevation) + 0.2), mineral, cloudCover(p), relief);
 }`
