@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { startTransition, useEffect, useImperativeHandle, useMemo, useReducer, useRef } from 'react'
 import { Keyboard } from 'react-native'
 
-import { useIsAfterLaunch } from '../state/firstPaint.js'
+import { useFirstPaint } from '../state/firstPaint.js'
 import { WhileFocused } from './WhileFocused'
 
 const KEEP_POSITION = { disabled: true }
@@ -27,7 +27,8 @@ function Rows({ ref, subject, data, ...props }) {
     list.current.scrollToOffset({ offset: 0, animated: false })
   }, [subject])
 
-  const isAfterLaunch = useIsAfterLaunch()
+  // Never deferred: FlashList takes new data as it renders, and keeps it if that render is dropped.
+  const isAfterLaunch = useFirstPaint((state) => state.isDone)
   const rows = useMemo(
     () => (isAfterLaunch ? data : data.slice(0, SCREENFUL)),
     [isAfterLaunch, data]
