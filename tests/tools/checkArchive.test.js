@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
 import { QUERY } from '../../catalogue/archive/query.js'
-import { createArchive, FAILURES } from '../../scripts/standIn/archive.js'
+import { answerQuery, createArchive, FAILURES } from '../../scripts/standIn/archive.js'
 import { serve } from '../../scripts/standIn/server.js'
 import { syntheticRows } from '../../scripts/standIn/syntheticRows.js'
 
@@ -60,7 +60,8 @@ test('sends the app’s request, reports on the reply, and saves it', async () =
   expect(stdout).toMatch(/^Absent columns .*\bst_age\b/m)
   expect(stdout).toMatch(/^Empty columns .*\bst_met\b/m)
   expect(stdout).not.toMatch(/\bpl_rade\b/)
-  expect(JSON.parse(readFileSync(file, 'utf8'))).toEqual(archive.rows)
+  const reply = answerQuery(new URLSearchParams({ query: QUERY, format: 'json' }), archive.rows)
+  expect(readFileSync(file, 'utf8')).toBe(reply.body)
 
   const asked = archive.requests.map(({ url }) => [...new URL(url, address).searchParams].flat())
   expect(asked).toEqual([['query', QUERY, 'format', 'json']])
