@@ -1,6 +1,7 @@
 // Draws the small spheres of the list into assets/spheres.png, with the globe's own shaders.
 import { writeFileSync } from 'node:fs'
 
+import clamp from 'lodash/clamp.js'
 import { PNG } from 'pngjs'
 
 import { COLORS_OF_WORLD } from '../globe/baseColors.js'
@@ -40,8 +41,14 @@ function unmix(seen, ground) {
   return [...seen.map((part, i) => ground[i] + (part - ground[i]) / alpha), alpha]
 }
 
+/** How much of a cell's pixel lies inside its circle. */
+function coverOf(pixel) {
+  const [x, y] = [pixel % CELL, Math.floor(pixel / CELL)].map((place) => place + 0.5 - CELL / 2)
+  return clamp(CELL / 2 + 0.5 - Math.hypot(x, y), 0, 1)
+}
+
 async function drawCell(page, subject) {
-  // A little larger than the cell, so that the view's round edge cuts only solid sphere.
+  // A little larger than the cell, so that its round edge cuts only solid sphere.
   const zoom = (CELL / 2 + 1.5) / frameGlobe(describeLook(subject), CELL, CELL).radius
   const view = { width: 2 * CELL, height: 2 * CELL }
   const [png] = await paintIn(page, subject, view, [{ zoom: zoom / 2, pitch: 0.2 }])
@@ -52,7 +59,9 @@ async function drawCell(page, subject) {
   const ground = fromHex(subject.visual.baseColor)
   for (let at = 0; at < cell.data.length; at += 4) {
     const seen = ground.map((part, i) => Math.max(cell.data[at + i] / 255, LEAST_LIGHT * part))
-    const layer = cell.data[at + 3] < 255 ? [0, 0, 0, 0.5] : unmix(seen, ground)
+    const cover = coverOf(at / 4)
+    const layer = cover === 0 ? [0, 0, 0, 0] : unmix(seen, ground)
+    layer[3] *= cover
     cell.data.set(
       layer.map((part, i) => STEPS[i] * Math.round((255 * part) / STEPS[i])),
       at
