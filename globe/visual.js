@@ -8,9 +8,6 @@ const RINGED_SHARE = 0.25
 const HASH_RANGE = 2 ** 32
 const SEED_RANGE = 2 ** 16
 
-/** The temperatures of the two types with seas. */
-const MILD_K = { from: 200, to: 320 }
-
 /** Desert is also the type of a planet whose size or temperature is unknown. */
 function typeOf(inputs, { body }) {
   const { radius } = inputs
@@ -19,8 +16,8 @@ function typeOf(inputs, { body }) {
   const temperature = temperatureK(inputs)
   if (radius === null || temperature === null) return 'desert'
   if (temperature > KELVIN.molten) return 'lava'
-  if (temperature < MILD_K.from) return 'ice'
-  if (temperature > MILD_K.to) return 'desert'
+  if (temperature < KELVIN.mildFrom) return 'ice'
+  if (temperature > KELVIN.mildTo) return 'desert'
   return radius > RADIUS.rocky ? 'ocean' : 'temperate-rocky'
 }
 

@@ -5,8 +5,8 @@ import { KELVIN, RADIUS } from '../planet/thresholds.js'
 export const LIGHT_RANGE = { floor: 0.1, low: 0.35, high: 1.75, ceiling: 3 }
 export const TEMPERATURE_RANGE = {
   floor: KELVIN.frozen,
-  low: 200,
-  high: 320,
+  low: KELVIN.mildFrom,
+  high: KELVIN.mildTo,
   ceiling: KELVIN.scorched,
 }
 export const RADIUS_RANGE = { floor: 0.3, low: 0.5, high: RADIUS.rocky, ceiling: RADIUS.gassy }

@@ -20,6 +20,8 @@ export const GIANT_MASS = 50
 export const KELVIN = {
   /** No atmosphere could thaw water at or below this. */
   frozen: 150,
+  mildFrom: 200,
+  mildTo: 320,
   scorched: 400,
   /** The point under the star is 1.4 times as hot, and rock melts there. */
   molten: 1000,
