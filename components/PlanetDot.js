@@ -25,7 +25,7 @@ export function PlanetDot({ planet, size = 28 }) {
   return (
     <View aria-hidden testID='planet-dot' style={{ width: size, height: size, overflow: 'hidden' }}>
       {/* The picture is round already, and a round clip would cost every frame of a scroll. */}
-      <View style={{ flex: 1, margin: 0.5, borderRadius: size / 2, backgroundColor: baseColor }} />
+      <View style={{ flex: 1, margin: 1, borderRadius: size / 2, backgroundColor: baseColor }} />
       <View style={{ position: 'absolute', left: -column * size, top: -row * size }}>
         <SphereSheet size={size} />
       </View>
