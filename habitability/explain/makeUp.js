@@ -26,12 +26,13 @@ function templateOf({ body, makeUp, climate, isInZone }, mass) {
 /** What a planet is made of, by its size and density. Null where it has neither radius nor mass. */
 export function wordMakeUp({ portrait, figures: { radius, mass, density } }, t) {
   if (radius === null && mass === null) return null
+  // A measured width decides the kind of a small planet, and the caption has just given it.
+  const isByMass = isWeighed(mass) && (portrait.body === 'giant' || radius?.mark !== null)
   const sizes = { width: radius && wordWidth(radius, t), mass: mass && wordMass(mass, t) }
   return t(`insights:makeUp.${templateOf(portrait, mass)}`, {
     ...sizes,
     size: sizes.mass ?? sizes.width,
-    // The caption has just given the width, so only a mass is news.
-    given: t(`insights:given.${isWeighed(mass) ? 'mass' : 'width'}`, sizes),
+    given: t(`insights:given.${isByMass ? 'mass' : 'width'}`, sizes),
     density:
       density &&
       withMarkInWords(withUnit('density', formatListed(density.value), t), density.mark, t),

@@ -67,6 +67,14 @@ test.each([
 })
 
 test.each([
+  [{ pl_rade: 2.4, pl_bmasse: 3 }, /^Going by its width, it is of a kind/],
+  [{ pl_rade: 2.4, pl_bmasse: 6.5, tran_flag: 0 }, /^With 6.5 times Earth’s mass, it is of a kind/],
+  [{ pl_rade: 11, pl_bmasse: 636 }, /^With 2 times Jupiter’s mass/],
+])('the make-up of %j is put down to the figure that decided it', (change, words) => {
+  expect(insightsOf(change)[2]).toMatch(words)
+})
+
+test.each([
   [{ st_teff: 4200 }, 'its size is not listed and its warmth is not known'],
   [{ pl_rade: 1 }, 'its warmth is not known and no temperature is listed for its star'],
   [
