@@ -2,56 +2,59 @@ import minBy from 'lodash/minBy.js'
 
 import { withArticle } from '../../localization/phrases.js'
 import { hasDeadStar, hasGround } from '../../planet/portrait.js'
-import { atmosphereLimiter, RADIUS_RANGE, starLimiter } from '../factors.js'
+import { RADIUS_RANGE } from '../factors.js'
+import { airDrawback, starDrawback } from './drawbacks.js'
 
 /** A factor below this is worth a word of caution. */
 const GOOD = 0.9
 
 // Of two drawbacks the graver is told. Warmth and size decide the class, so they come first.
-const GRAVITY = { rulesOut: 0, serious: 1, mild: 2 }
+const SEVERITY = { rulesOut: 0, serious: 1, mild: 2 }
 
-const drawback = (clause, gravity, score = 0) => ({ drawback: clause, rank: gravity + score })
+const drawback = (clause, severity, score = 0) => ({ drawback: clause, rank: severity + score })
 
-function warmthStanding({ portrait }) {
+function warmthClauses({ portrait }) {
   const { climate, isInZone, isWarmthDoubtful } = portrait
   if (climate === 'temperate') return { asset: 'inZone' }
-  if (isInZone) return { asset: 'inZone', ...drawback(climate, GRAVITY.serious, GOOD) }
-  return drawback(isWarmthDoubtful ? 'doubtful' : climate, GRAVITY.rulesOut)
+  if (isInZone) return { asset: 'inZone', ...drawback(climate, SEVERITY.serious, GOOD) }
+  return drawback(isWarmthDoubtful ? 'doubtful' : climate, SEVERITY.rulesOut)
 }
 
-function sizeStanding({ portrait, inputs, score: { sizeScore } }) {
+function sizeClauses({ portrait, inputs, score: { sizeScore } }) {
   const { body, makeUp } = portrait
   // Its name already says that its size is unknown.
   if (body === 'unknown') return {}
   if (!hasGround(portrait)) {
-    return drawback(makeUp === 'dense' || makeUp === 'light' ? makeUp : body, GRAVITY.rulesOut)
+    return drawback(makeUp === 'dense' || makeUp === 'light' ? makeUp : body, SEVERITY.rulesOut)
   }
-  if (makeUp === 'light') return drawback('light', GRAVITY.serious, sizeScore)
+  if (makeUp === 'light') return drawback('light', SEVERITY.serious, sizeScore)
   const asset = body === 'rocky' ? 'rocky' : undefined
   if (asset && sizeScore >= GOOD) return { asset }
   const clause = inputs.radius < RADIUS_RANGE.low ? 'tiny' : 'large'
-  return { asset, ...drawback(clause, GRAVITY.serious, sizeScore) }
+  return { asset, ...drawback(clause, SEVERITY.serious, sizeScore) }
 }
 
-function atmosphereStanding({ portrait, inputs, score: { atmosphereScore } }) {
-  if (!hasGround(portrait) || atmosphereScore === null || atmosphereScore >= GOOD) return {}
-  return drawback(atmosphereLimiter(inputs), GRAVITY.mild, atmosphereScore)
+function atmosphereClauses(details) {
+  const { atmosphereScore } = details.score
+  if (!hasGround(details.portrait) || atmosphereScore === null || atmosphereScore >= GOOD) return {}
+  return drawback(airDrawback(details), SEVERITY.mild, atmosphereScore)
 }
 
-function starStanding({ portrait, inputs, score: { stellarScore } }) {
+function starClauses(details) {
+  const { portrait, score } = details
   const { star } = portrait
-  if (hasDeadStar(portrait)) return drawback('dead', GRAVITY.serious)
-  if (star === 'giant' || star === 'brownDwarf') return drawback(star, GRAVITY.serious)
-  if (stellarScore === null || stellarScore >= GOOD) return {}
-  const limiter = star === 'redDwarf' ? star : starLimiter(inputs)
-  return drawback(limiter, GRAVITY.mild, stellarScore)
+  if (hasDeadStar(portrait)) return drawback('dead', SEVERITY.serious)
+  if (star === 'giant' || star === 'brownDwarf') return drawback(star, SEVERITY.serious)
+  if (score.stellarScore === null || score.stellarScore >= GOOD) return {}
+  return drawback(starDrawback(details), SEVERITY.mild, score.stellarScore)
 }
 
-const STANDINGS = {
-  size: sizeStanding,
-  temperature: warmthStanding,
-  atmosphere: atmosphereStanding,
-  star: starStanding,
+/** Each gives the clause for a factor's `asset`, for its `drawback` with a `rank`, both or neither. */
+const CLAUSES_OF = {
+  size: sizeClauses,
+  temperature: warmthClauses,
+  atmosphere: atmosphereClauses,
+  star: starClauses,
 }
 
 /** What the planet is, then its strongest factor against its weakest. */
@@ -64,15 +67,15 @@ export function wordHeadline(details, t) {
   const kind = withArticle(t(`portrait:kinds.${portrait.kind}`))
   const sentence = (form, first, second) => t(`insights:headline.${form}`, { kind, first, second })
 
-  const standings = Object.entries(STANDINGS).map(([factor, of]) => ({ factor, ...of(details) }))
-  const weakest = minBy(standings, 'rank')
-  const assets = standings.filter((one) => one.asset && one !== weakest).reverse()
+  const factors = Object.entries(CLAUSES_OF).map(([factor, of]) => ({ factor, ...of(details) }))
+  const weakest = minBy(factors, 'rank')
+  const assets = factors.filter((one) => one.asset && one !== weakest).reverse()
   const [strongest, nextStrongest] = assets.map(({ factor, asset }) => clause(factor, asset))
   if (!weakest) return sentence(nextStrongest ? 'and' : 'alone', strongest, nextStrongest)
 
   const wordDrawback = (one) => clause(one.factor, one.drawback)
   if (strongest) return sentence('but', strongest, wordDrawback(weakest))
-  const [size, warmth] = standings
+  const [size, warmth] = factors
   return size.drawback
     ? sentence('and', wordDrawback(size), wordDrawback(warmth))
     : sentence('alone', wordDrawback(weakest))

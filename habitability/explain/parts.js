@@ -4,7 +4,7 @@ import upperFirst from 'lodash/upperFirst.js'
 
 import { hasDeadStar, hasGround } from '../../planet/portrait.js'
 import { RADIUS_RANGE } from '../factors.js'
-import { airDrawback, starDrawback, sideOfZone } from './standing.js'
+import { airDrawback, starDrawback, sideOfZone } from './drawbacks.js'
 
 const PARTS = ['zone', 'surface', 'setting']
 

@@ -4,7 +4,7 @@ import upperFirst from 'lodash/upperFirst.js'
 import { isLimit } from '../../planet/marks.js'
 import { hasDeadStar, hasGround } from '../../planet/portrait.js'
 import { FACTOR_FIELDS, RADIUS_RANGE } from '../factors.js'
-import { airDrawback, sideOfZone, starDrawback } from './standing.js'
+import { airDrawback, sideOfZone, starDrawback } from './drawbacks.js'
 
 // Each gives a remark only where the bar alone would mislead, or else null.
 

@@ -1,6 +1,6 @@
 import { figuresOf } from '../../planet/figures.js'
 import { habitableZone, zoneBasis } from '../../planet/zone.js'
-import { sideOfZone } from './standing.js'
+import { sideOfZone } from './drawbacks.js'
 
 /** "TRAPPIST-1 e" is e, and a candidate's "TOI-4336.01" is .01. */
 const letterOf = (name) => /(?: ([a-z])|(\.\d\d))$/.exec(name)?.slice(1).join('') ?? null

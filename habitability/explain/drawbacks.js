@@ -1,4 +1,4 @@
-// How a planet stands on warmth, air and star, as keys that the parts, the bars and the strip share.
+// What counts against a planet in warmth, air and star, as keys that all of the card's words share.
 import { atmosphereLimiter, RADIUS_RANGE, starLimiter } from '../factors.js'
 
 const SIDES = { molten: 'tooWarm', scorched: 'tooWarm', frozen: 'tooCold' }
