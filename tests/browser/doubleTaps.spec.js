@@ -16,9 +16,13 @@ async function overlap(control, other) {
 
 test.beforeEach(({ app }) => app.launch())
 
-test('a double tap that closes a screen does not reach the star', async ({ app, page }) => {
+test('a double tap that closes a screen does not reach the star, or Back', async ({
+  app,
+  page,
+}) => {
   await app.openPlanet('K2-18 b')
   const star = await app.button('Save planet').boundingBox()
+  const back = await app.button('Back').boundingBox()
   const expectUntouched = async () => {
     await expect(app.text('mine')).toBeVisible()
     await expect(app.button('Remove from saved')).toBeVisible()
@@ -30,7 +34,7 @@ test('a double tap that closes a screen does not reach the star', async ({ app, 
   await expectUntouched()
 
   await page.getByRole('button', { name: /full screen/i }).tap()
-  await doubleTap(page, await overlap(page.getByRole('button', { name: /^Close/ }), star))
+  await doubleTap(page, await overlap(page.getByRole('button', { name: /^Close/ }), back))
   await expectUntouched()
 })
 
