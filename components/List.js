@@ -20,12 +20,11 @@ function isInAGap(list) {
   return endIndex >= 0 && startIndex > endIndex
 }
 
-function Rows({ ref, subject, data, ...props }) {
-  const list = useRef(null)
+function Rows({ ref, list, subject, data, ...props }) {
   useImperativeHandle(ref, () => list.current)
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false })
-  }, [subject])
+  }, [list, subject])
 
   // Never deferred: FlashList takes new data as it renders, and keeps it if that render is dropped.
   const isAfterLaunch = useFirstPaint((state) => state.isDone)
@@ -55,9 +54,10 @@ function Rows({ ref, subject, data, ...props }) {
 
 /** A FlashList. It returns to its top when `subject` changes, even while its screen is covered. */
 export function List(props) {
+  const list = useRef(null)
   return (
-    <WhileFocused>
-      <Rows {...props} />
+    <WhileFocused list={list}>
+      <Rows list={list} {...props} />
     </WhileFocused>
   )
 }

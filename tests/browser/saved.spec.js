@@ -129,6 +129,17 @@ test.describe('a long Saved', () => {
     await expect(app.row('K2-18 b')).toBeInViewport({ ratio: 1 })
   })
 
+  test('keeps its place when a row is tapped as a scroll ends', async ({ app, page }) => {
+    await app.row(names.at(-1)).evaluate((row) => {
+      const list = row.closest('[data-testid=saved-list]')
+      list.addEventListener('scroll', () => row.click(), { once: true })
+      list.scrollTop -= 1
+    })
+    await expect(page.getByTestId('property-telescope')).toBeVisible()
+    await app.goBack()
+    await expect(app.row(names.at(-1))).toBeInViewport()
+  })
+
   test('shows its last row above the toast', async ({ app, page }) => {
     await app.button(`Remove ${names.at(-1)}`).tap()
     const toast = await page.getByRole('alert').boundingBox()
