@@ -5,7 +5,6 @@ const scorer = createScorer(weights)
 
 /** Names the weights, and starts with "fallback" when the weights are unusable. */
 export const MODEL_VERSION = scorer.modelVersion
-export const IS_FALLBACK = scorer.isFallback
 
 export const CLASS_LABELS = {
   temperate: 'Likely temperate',

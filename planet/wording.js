@@ -38,12 +38,6 @@ export const wordKelvin = (kelvin, t) => withUnit('kelvin', formatSignificant(ke
 export const wordCelsius = (kelvin, t) =>
   withUnit('celsius', formatSignificant(Math.round(kelvin - ZERO_CELSIUS_K)), t)
 
-export const wordTemperature = (kelvin, t) =>
-  t('properties:kelvinAndCelsius', {
-    kelvin: wordKelvin(kelvin, t),
-    celsius: wordCelsius(kelvin, t),
-  })
-
 function wordRatio(ratio, t) {
   if (ratio < 0.01) return t('properties:amount.fraction', { figure: formatRoughly(1 / ratio) })
   if (ratio >= 1.1) return t('properties:amount.times', { figure: formatRoughly(ratio) })

@@ -82,7 +82,6 @@ export default {
     tiny: 'less than a millionth of',
     vast: 'over a million times',
   },
-  kelvinAndCelsius: '{{kelvin}} ({{celsius}})',
   yes: 'Yes',
   no: 'No',
   missing: '—',
